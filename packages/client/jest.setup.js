@@ -1,0 +1,3 @@
+require('react-native-gesture-handler/jestSetup');
+require('@shopify/react-native-skia/jestSetup');
+require('react-native-reanimated').setUpTests();
