@@ -1,0 +1,71 @@
+import { z } from 'zod';
+
+import { PresetFileError, type PresetRejection } from './PresetFileError';
+import {
+  PRESET_FORMAT_VERSION,
+  presetSchema,
+  type Preset
+} from './presetSchema';
+
+const versionedFileSchema = z.object({ formatVersion: z.number() });
+const rangeIssueSchema = z.object({
+  input: z.number(),
+  params: z.object({ min: z.number(), max: z.number() })
+});
+
+function parseJson(text: string): unknown {
+  // trim() also removes a byte-order mark.
+  const trimmedText = text.trim();
+  try {
+    return JSON.parse(trimmedText);
+  } catch {
+    throw new PresetFileError({
+      kind: trimmedText === '' ? 'empty' : 'invalidJson'
+    });
+  }
+}
+
+function convertIssueToRejection(issue: z.core.$ZodIssue): PresetRejection {
+  const field = issue.path.join('.');
+  const { data: rangeIssue } = rangeIssueSchema.safeParse(issue);
+  if (rangeIssue) {
+    return {
+      kind: 'outOfRange',
+      field,
+      value: rangeIssue.input,
+      ...rangeIssue.params
+    };
+  }
+  return {
+    kind: issue.input === undefined ? 'missingField' : 'invalidField',
+    field
+  };
+}
+
+function findRejection(
+  json: unknown,
+  [firstIssue]: z.core.$ZodIssue[]
+): PresetRejection {
+  const formatVersion = versionedFileSchema.safeParse(json).data?.formatVersion;
+  if (formatVersion === undefined || firstIssue === undefined) {
+    return { kind: 'notPreset' };
+  }
+  return formatVersion === PRESET_FORMAT_VERSION
+    ? convertIssueToRejection(firstIssue)
+    : { kind: 'unsupportedVersion', formatVersion };
+}
+
+/** @throws PresetFileError if `text` is not a valid preset. */
+export function parsePresetFile(text: string): Preset {
+  const json = parseJson(text);
+  const result = presetSchema.safeParse(json, { reportInput: true });
+  if (!result.success) {
+    throw new PresetFileError(findRejection(json, result.error.issues));
+  }
+  return result.data;
+}
+
+/** Validates `preset` first, so the result always passes `parsePresetFile`. */
+export function serializePreset(preset: Preset): string {
+  return `${JSON.stringify(presetSchema.parse(preset), null, 2)}\n`;
+}
