@@ -1,0 +1,13 @@
+import { useContext, type Context } from 'react';
+
+/** Reads a context that has no default value. */
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  providerName: string
+): Value {
+  const value = useContext(context);
+  if (value === null) {
+    throw new Error(`The component must be a descendant of ${providerName}`);
+  }
+  return value;
+}

@@ -1,0 +1,10 @@
+declare module '*.png' {
+  import type { ImageRequireSource } from 'react-native';
+
+  const source: ImageRequireSource;
+  export default source;
+}
+
+declare module '*.jpg' {
+  export { default } from '*.png';
+}
