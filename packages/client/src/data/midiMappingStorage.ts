@@ -1,0 +1,20 @@
+import {
+  MIDI_MAPPINGS_STORAGE_KEY,
+  parseMidiMappings,
+  serializeMidiMappings,
+  type MidiMapping
+} from '@braidlight/logic';
+
+import type { KeyValueStorage } from '../app/services';
+
+export function readMidiMappings(storage: KeyValueStorage): MidiMapping[] {
+  return parseMidiMappings(storage.getString(MIDI_MAPPINGS_STORAGE_KEY));
+}
+
+/** @throws if `storage` rejects the write. */
+export function writeMidiMappings(
+  storage: KeyValueStorage,
+  mappings: readonly MidiMapping[]
+): void {
+  storage.setString(MIDI_MAPPINGS_STORAGE_KEY, serializeMidiMappings(mappings));
+}
