@@ -101,10 +101,12 @@ void GrainCloud::render(const StereoHistory& history, float size, StereoBlock& o
 void GrainCloud::addGrain(Grain grain, StereoSpan span, const MonoBlock& phaseOffsets,
                           float endGain, StereoBlock& output) {
   const Ramp gain = Ramp::createBetween(grain.gain, endGain);
+  Float4 gains = gain.getValues(0);
   for (int index = 0; index < kBlockFrameCount; index += kLaneCount) {
     const Float4 phases = grain.phase + loadFloat4(&phaseOffsets[index]);
     const Float4 parabola = getMaximum(1.0F - phases * phases, Float4{});
-    const Float4 envelope = parabola * parabola * gain.getValues(index);
+    const Float4 envelope = parabola * parabola * gains;
+    gains += kLaneCount * gain.stepPerFrame;
     const Float4 left = grain.leftGain * loadFrames(span.left, index, grain.isReversed);
     const Float4 right = grain.rightGain * loadFrames(span.right, index, grain.isReversed);
     storeFloat4(&output.left[index], loadFloat4(&output.left[index]) + envelope * left);

@@ -6,8 +6,8 @@
 namespace braidlight {
 namespace {
 
-/// At most 25 splices per second at +12; shorter jumps make chords rough, longer ones echo.
-constexpr double kMinJumpSec = 0.04;
+/// At most 20 splices per second at +12; shorter jumps make chords rough, longer ones echo.
+constexpr double kMinJumpSec = 0.05;
 
 /// Returns the frames from the start of a search to the end of its crossfade, plus the one block
 /// by which the start can be late.
@@ -53,10 +53,11 @@ void PitchShifter::render(int semitones, StereoBlock& output) {
   if (state_ == State::kPlaying) {
     startSearchIfDue();
   }
-  if (state_ == State::kSearching && search_.runStep(history_)) {
-    const SpliceSearch::Match match = search_.getBestMatch();
-    startCrossfade(match.correlation);
-    tap_.setAge(tap_.getAge() + match.jumpFrameCount);
+  if (state_ == State::kSearching) {
+    if (const auto match = search_.runStep(history_)) {
+      startCrossfade(match->correlation);
+      tap_.setAge(tap_.getAge() + match->jumpFrameCount);
+    }
   }
   tap_.render(history_, output);
   if (state_ == State::kCrossfading) {

@@ -13,8 +13,8 @@ class ResamplingTap {
  public:
   static constexpr int kMaxSemitones = 12;
   static constexpr int kMaxSpeed = 2;
-  /// With a Blackman window, 32 coefficients reach -74 dB within 0.17 of the sample rate.
-  static constexpr int kKernelLength = 32;
+  /// 24 coefficients reach -60 dB within a transition band of 0.17 cycles per frame.
+  static constexpr int kKernelLength = 24;
   /// The longest span that one block reads.
   static constexpr int kMaxReadFrameCount = kMaxSpeed * kBlockFrameCount + kKernelLength;
 
@@ -40,7 +40,7 @@ class ResamplingTap {
   void render(const StereoHistory& history, StereoBlock& output);
 
  private:
-  /// Rounding the position to 1/256 of a frame adds noise 77 dB below a 1 kHz tone at 48 kHz.
+  /// Rounding the position to 1/256 of a frame adds noise 76 dB below a 1 kHz tone at 48 kHz.
   static constexpr int kPhaseBitCount = 8;
   static constexpr int kPhaseCount = 1 << kPhaseBitCount;
   /// Upward intervals share a cutoff per half octave; downward intervals need no lower cutoff.

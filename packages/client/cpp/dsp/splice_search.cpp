@@ -30,22 +30,20 @@ void decimateChannel(const float* input, int factor, std::span<float> output) {
   }
 }
 
-/// Returns the normalized correlation over both channels, or 0 if either span is silent.
-float measureCorrelation(StereoSpan first, StereoSpan second, int frameCount) {
+/// Returns the length of the projection of `reference` onto `candidate`, over both channels: their
+/// normalized correlation times the norm of `reference`. A silent `candidate` gives 0.
+float measureProjection(StereoSpan reference, StereoSpan candidate, int frameCount) {
   Float4 products{};
-  Float4 firstEnergies{};
-  Float4 secondEnergies{};
+  Float4 energies{};
   for (int index = 0; index < frameCount; index += kLaneCount) {
-    const Float4 firstLeft = loadFloat4(first.left + index);
-    const Float4 firstRight = loadFloat4(first.right + index);
-    const Float4 secondLeft = loadFloat4(second.left + index);
-    const Float4 secondRight = loadFloat4(second.right + index);
-    products += firstLeft * secondLeft + firstRight * secondRight;
-    firstEnergies += firstLeft * firstLeft + firstRight * firstRight;
-    secondEnergies += secondLeft * secondLeft + secondRight * secondRight;
+    const Float4 left = loadFloat4(candidate.left + index);
+    const Float4 right = loadFloat4(candidate.right + index);
+    products +=
+        left * loadFloat4(reference.left + index) + right * loadFloat4(reference.right + index);
+    energies += left * left + right * right;
   }
-  const float norm = std::sqrt(sumLanes(firstEnergies)) * std::sqrt(sumLanes(secondEnergies));
-  return norm > 0.0F ? sumLanes(products) / norm : 0.0F;
+  const float energy = sumLanes(energies);
+  return energy > 0.0F ? sumLanes(products) / std::sqrt(energy) : 0.0F;
 }
 
 }  // namespace
@@ -62,28 +60,33 @@ void SpliceSearch::start(int referenceAge, int minJumpFrameCount) {
   stepIndex_ = 0;
   referenceAge_ = referenceAge;
   maxJumpFrameCount_ = minJumpFrameCount + getRangeFrameCount();
-  bestMatch_ = {.jumpFrameCount = maxJumpFrameCount_, .correlation = -1.0F};
+  best_ = {.jumpFrameCount = maxJumpFrameCount_, .projection = 0.0F};
 }
 
-bool SpliceSearch::runStep(const StereoHistory& history) {
+std::optional<SpliceSearch::Match> SpliceSearch::runStep(const StereoHistory& history) {
   const int remainingStepCount = getStepCount() - stepIndex_ - 1;
   if (stepIndex_ == 0) {
     decimateWindows(history);
   } else if (stepIndex_ <= kCoarseStepCount) {
     compareDecimated(stepIndex_ - 1);
   } else {
-    const int center = bestMatch_.jumpFrameCount;
+    const int center = best_.jumpFrameCount;
     const int distance = 1 << remainingStepCount;
-    keepBetterMatch(measureMatch(history, center - distance));
-    keepBetterMatch(measureMatch(history, center + distance));
+    updateBest(measureCandidate(history, center - distance));
+    updateBest(measureCandidate(history, center + distance));
   }
   if (stepIndex_ == kCoarseStepCount) {
-    // Bisection compares full-rate correlations, which differ from the decimated ones.
-    bestMatch_ = measureMatch(history, bestMatch_.jumpFrameCount);
+    // Bisection compares full-rate projections, which differ from the decimated ones.
+    best_ = measureCandidate(history, best_.jumpFrameCount);
+  }
+  if (remainingStepCount == 0) {
+    const StereoSpan reference = history.read(referenceAge_);
+    const float norm = measureProjection(reference, reference, getWindowFrameCount());
+    return Match{best_.jumpFrameCount, norm > 0.0F ? best_.projection / norm : 0.0F};
   }
   ++stepIndex_;
   referenceAge_ += kBlockFrameCount;
-  return remainingStepCount == 0;
+  return std::nullopt;
 }
 
 void SpliceSearch::decimateWindows(const StereoHistory& history) {
@@ -101,22 +104,22 @@ void SpliceSearch::compareDecimated(int coarseStepIndex) {
   const int firstIndex = coarseStepIndex * kCandidatesPerStep;
   for (int index = firstIndex; index < firstIndex + kCandidatesPerStep; ++index) {
     const StereoSpan candidate{&candidatesLeft_[index], &candidatesRight_[index]};
-    keepBetterMatch({maxJumpFrameCount_ - index * decimationFactor_,
-                     measureCorrelation(reference, candidate, kWindowLength)});
+    updateBest({maxJumpFrameCount_ - index * decimationFactor_,
+                measureProjection(reference, candidate, kWindowLength)});
   }
 }
 
-SpliceSearch::Match SpliceSearch::measureMatch(const StereoHistory& history,
-                                               int jumpFrameCount) const {
+SpliceSearch::Candidate SpliceSearch::measureCandidate(const StereoHistory& history,
+                                                       int jumpFrameCount) const {
   const int jump =
       std::clamp(jumpFrameCount, maxJumpFrameCount_ - getRangeFrameCount(), maxJumpFrameCount_);
-  return {jump, measureCorrelation(history.read(referenceAge_), history.read(referenceAge_ + jump),
-                                   getWindowFrameCount())};
+  return {jump, measureProjection(history.read(referenceAge_), history.read(referenceAge_ + jump),
+                                  getWindowFrameCount())};
 }
 
-void SpliceSearch::keepBetterMatch(Match match) {
-  if (match.correlation > bestMatch_.correlation) {
-    bestMatch_ = match;
+void SpliceSearch::updateBest(Candidate candidate) {
+  if (candidate.projection > best_.projection) {
+    best_ = candidate;
   }
 }
 

@@ -1,6 +1,7 @@
 #pragma once
 
 #include <array>
+#include <optional>
 
 #include "dsp/stereo_history.h"
 
@@ -14,9 +15,9 @@ class SpliceSearch {
  public:
   struct Match {
     /// The candidate's age minus the reference's age.
-    int jumpFrameCount = 0;
+    int jumpFrameCount;
     /// The normalized correlation of the two windows, -1 to 1; 0 if either is silent.
-    float correlation = -1.0F;
+    float correlation;
   };
 
   explicit SpliceSearch(double sampleRate);
@@ -29,15 +30,18 @@ class SpliceSearch {
   /// The reference window starts at `referenceAge`, as of the next `runStep`.
   void start(int referenceAge, int minJumpFrameCount);
 
-  /// Runs the next step, and returns true after the last. Call it once after each write to
-  /// `history`.
-  bool runStep(const StereoHistory& history);
-
-  [[nodiscard]] Match getBestMatch() const { return bestMatch_; }
+  /// Runs the next step, and returns the best match after the last. Call it once after each write
+  /// to `history`.
+  std::optional<Match> runStep(const StereoHistory& history);
 
  private:
-  /// 21 ms at the decimated rate of 6 kHz: about the length of a splice's crossfade.
-  static constexpr int kWindowLength = 128;
+  struct Candidate {
+    int jumpFrameCount;
+    float projection;
+  };
+
+  /// 16 ms at the decimated rate of 6 kHz: most of a splice's crossfade.
+  static constexpr int kWindowLength = 96;
   /// 21 ms at the decimated rate: one period of any fundamental down to 47 Hz.
   static constexpr int kCandidateCount = 128;
   /// A quarter of the candidates costs about as much as each other step.
@@ -45,14 +49,14 @@ class SpliceSearch {
 
   void decimateWindows(const StereoHistory& history);
   void compareDecimated(int coarseStepIndex);
-  [[nodiscard]] Match measureMatch(const StereoHistory& history, int jumpFrameCount) const;
-  void keepBetterMatch(Match match);
+  [[nodiscard]] Candidate measureCandidate(const StereoHistory& history, int jumpFrameCount) const;
+  void updateBest(Candidate candidate);
 
   int decimationFactor_;
   int stepIndex_ = 0;
   int referenceAge_ = 0;
   int maxJumpFrameCount_ = 0;
-  Match bestMatch_;
+  Candidate best_{};
   std::array<float, kWindowLength> referenceLeft_{};
   std::array<float, kWindowLength> referenceRight_{};
   std::array<float, kWindowLength + kCandidateCount> candidatesLeft_{};

@@ -3,6 +3,8 @@
 #include <cmath>
 #include <numbers>
 
+#include "dsp/simd.h"
+
 namespace braidlight {
 namespace {
 
@@ -12,17 +14,39 @@ constexpr double kPivotHz = 632.0;
 /// 4 kHz then rises 20 dB against 250 Hz.
 constexpr float kMaxGainRatioLog2 = 2.66F;
 
-float computeLowPassCoefficient(double sampleRate) {
+/// Returns the pole of a bilinear first-order low-pass at the pivot.
+float computePole(double sampleRate) {
   const double warpedFrequency = std::tan(std::numbers::pi * kPivotHz / sampleRate);
-  return static_cast<float>(warpedFrequency / (1.0 + warpedFrequency));
+  return static_cast<float>((1.0 - warpedFrequency) / (1.0 + warpedFrequency));
+}
+
+/// Filters `samples` in place and returns the new state. The recursion
+/// `state = pole * state + (1 - pole) * input` runs four frames at a time, as a prefix sum.
+float filterChannel(MonoBlock& samples, float state, float pole, Ramp lowGain, Ramp highGain) {
+  const float poleSquared = pole * pole;
+  const Float4 polePowers = {pole, poleSquared, pole * poleSquared, poleSquared * poleSquared};
+  Float4 lowGains = lowGain.getValues(0);
+  Float4 highGains = highGain.getValues(0);
+  for (int index = 0; index < kBlockFrameCount; index += kLaneCount) {
+    const Float4 input = loadFloat4(&samples[index]);
+    Float4 states = (1.0F - pole) * input;
+    states += pole * __builtin_shufflevector(Float4{}, states, 3, 4, 5, 6);
+    states += poleSquared * __builtin_shufflevector(Float4{}, states, 2, 3, 4, 5);
+    states += polePowers * state;
+    const Float4 previous = __builtin_shufflevector(broadcastFloat4(state), states, 3, 4, 5, 6);
+    const Float4 lowBand = 0.5F * (previous + states);
+    storeFloat4(&samples[index], lowGains * lowBand + highGains * (input - lowBand));
+    lowGains += kLaneCount * lowGain.stepPerFrame;
+    highGains += kLaneCount * highGain.stepPerFrame;
+    state = states[kLaneCount - 1];
+  }
+  return state;
 }
 
 }  // namespace
 
 TiltFilter::TiltFilter(double sampleRate)
-    : lowPassCoefficient_(computeLowPassCoefficient(sampleRate)),
-      lowGain_(sampleRate),
-      highGain_(sampleRate) {}
+    : pole_(computePole(sampleRate)), lowGain_(sampleRate), highGain_(sampleRate) {}
 
 void TiltFilter::reset() {
   lowGain_.reset();
@@ -39,29 +63,8 @@ void TiltFilter::process(StereoBlock& block, float tilt) {
   highGain_.setTarget(lowTarget * gainRatio);
   const Ramp lowGain = lowGain_.advanceBlock();
   const Ramp highGain = highGain_.advanceBlock();
-
-  // A bilinear one-pole low-pass in state-space form: one multiply-add on the recursive path.
-  const float directGain = lowPassCoefficient_;
-  const float pole = 1.0F - 2.0F * directGain;
-  const float inputGain = directGain * (1.0F + pole);
-  float leftState = leftState_;
-  float rightState = rightState_;
-  StereoBlock states;
-  for (int index = 0; index < kBlockFrameCount; ++index) {
-    states.left[index] = leftState;
-    states.right[index] = rightState;
-    leftState = pole * leftState + inputGain * block.left[index];
-    rightState = pole * rightState + inputGain * block.right[index];
-  }
-  leftState_ = leftState;
-  rightState_ = rightState;
-
-  for (int index = 0; index < kBlockFrameCount; ++index) {
-    const float stateWeight = lowGain.getValue(index) - highGain.getValue(index);
-    const float inputWeight = highGain.getValue(index) + stateWeight * directGain;
-    block.left[index] = inputWeight * block.left[index] + stateWeight * states.left[index];
-    block.right[index] = inputWeight * block.right[index] + stateWeight * states.right[index];
-  }
+  leftState_ = filterChannel(block.left, leftState_, pole_, lowGain, highGain);
+  rightState_ = filterChannel(block.right, rightState_, pole_, lowGain, highGain);
 }
 
 }  // namespace braidlight

@@ -19,7 +19,7 @@ class TiltFilter {
   void process(StereoBlock& block, float tilt);
 
  private:
-  float lowPassCoefficient_;
+  float pole_;
   SmoothedValue lowGain_;
   SmoothedValue highGain_;
   float leftState_ = 0.0F;
