@@ -2,6 +2,8 @@
 
 #include "dsp/audio_block.h"
 #include "dsp/effect_parameters.h"
+#include "dsp/smoothed_value.h"
+#include "dsp/wet_path.h"
 
 namespace braidlight {
 
@@ -19,7 +21,7 @@ class EffectProcessor {
   void reset();
 
   /// Fades the wet signal out, then empties every buffer. Render thread.
-  void clearTail();
+  void clearTail() { wetPath_.clearTail(); }
 
   /// Render thread.
   [[nodiscard]] bool isAtBlockStart() const { return frameIndex_ == 0; }
@@ -29,7 +31,7 @@ class EffectProcessor {
 
   /// Call at every block start. The first call after construction or `reset` applies with no ramp.
   /// Render thread.
-  void setParameters(const EffectParameters& parameters);
+  void setParameters(const EffectParameters& parameters) { parameters_ = parameters; }
 
   /// Processes `frameCount` frames, at most `getFramesUntilBlockEnd()`, in place or not. Mono input
   /// passes one pointer twice; a null `outputRight` selects mono output. Render thread.
@@ -37,10 +39,25 @@ class EffectProcessor {
                float* outputRight, int frameCount);
 
   /// Returns the peak magnitude of the latest wet block, 0 to 1. Render thread.
-  [[nodiscard]] float getWetLevel() const;
+  [[nodiscard]] float getWetLevel() const { return wetPath_.getLevel(); }
 
  private:
+  void advanceMix();
+  void writeOutput(const MonoBlock& dry, const MonoBlock& wet, float* output, int frameCount) const;
+  void renderWetBlock();
+
+  EffectParameters parameters_;
+  WetPath wetPath_;
+
+  /// The FIFO: input collects in `inputBlock_` while the previous block's `wetBlock_` plays.
+  StereoBlock inputBlock_{};
+  StereoBlock wetBlock_{};
   int frameIndex_ = 0;
+
+  SmoothedValue mix_;
+  bool areGainsSettled_ = false;
+  Ramp dryGain_;
+  Ramp wetGain_;
 };
 
 }  // namespace braidlight

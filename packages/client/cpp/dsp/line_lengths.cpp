@@ -1,0 +1,49 @@
+#include "dsp/line_lengths.h"
+
+#include "dsp/room.h"
+
+namespace braidlight {
+namespace {
+
+/// Lengths at `kHallSize`, in a roughly geometric series. Their sum, 1.3 s, is the number of
+/// resonances per hertz. Every second length is among the first four, which are modulated.
+constexpr std::array<float, kLineCount> kLengthsMs = {101.3F, 137.9F, 183.1F, 251.3F,
+                                                      86.9F,  118.7F, 160.3F, 216.7F};
+
+bool isOddNumberPrime(int oddNumber) {
+  for (int divisor = 3; divisor * divisor <= oddNumber; divisor += 2) {
+    if (oddNumber % divisor == 0) {
+      return false;
+    }
+  }
+  return true;
+}
+
+}  // namespace
+
+int computeLineLength(int lineIndex, float size, double sampleRate) {
+  const float lengthSec = kLengthsMs[lineIndex] / 1000.0F * computeDelayScale(size);
+  int sampleCount = convertToSampleCount(lengthSec, sampleRate) | 1;
+  while (!isOddNumberPrime(sampleCount)) {
+    sampleCount += 2;
+  }
+  return sampleCount;
+}
+
+LineLengths computeLineLengths(float size, double sampleRate) {
+  LineLengths lengths{};
+  for (int lineIndex = 0; lineIndex < kLineCount; ++lineIndex) {
+    lengths[lineIndex] = computeLineLength(lineIndex, size, sampleRate);
+  }
+  return lengths;
+}
+
+float computeMeanLengthSec(float size) {
+  float totalMs = 0.0F;
+  for (const float lengthMs : kLengthsMs) {
+    totalMs += lengthMs;
+  }
+  return totalMs / 1000.0F / kLineCount * computeDelayScale(size);
+}
+
+}  // namespace braidlight

@@ -1,0 +1,72 @@
+#include "dsp/line_mixing.h"
+
+#include "dsp/simd.h"
+
+namespace braidlight {
+namespace {
+
+/// Four frames of each line.
+using LineVectors = std::array<Float4, kLineCount>;
+
+inline LineVectors loadWeighted(const WeightedSpans& input, int frameIndex) {
+  LineVectors lines;
+  for (int lineIndex = 0; lineIndex < kLineCount; ++lineIndex) {
+    lines[lineIndex] = input.gains[lineIndex] * loadFloat4(input.spans[lineIndex] + frameIndex);
+  }
+  return lines;
+}
+
+/// Three of these in series are the eight-point Hadamard transform.
+inline LineVectors applyButterflies(const LineVectors& lines) {
+  return {lines[0] + lines[1], lines[2] + lines[3], lines[4] + lines[5], lines[6] + lines[7],
+          lines[0] - lines[1], lines[2] - lines[3], lines[4] - lines[5], lines[6] - lines[7]};
+}
+
+template <typename LoadFunction>
+void writeTransform(LoadFunction loadInput, DelayLineBank& lines) {
+  std::array<float*, kLineCount> outputs{};
+  for (int lineIndex = 0; lineIndex < kLineCount; ++lineIndex) {
+    outputs[lineIndex] = lines.getWriteBlock(lineIndex);
+  }
+  for (int frameIndex = 0; frameIndex < kBlockFrameCount; frameIndex += kLaneCount) {
+    const LineVectors mixed =
+        applyButterflies(applyButterflies(applyButterflies(loadInput(frameIndex))));
+    for (int lineIndex = 0; lineIndex < kLineCount; ++lineIndex) {
+      storeFloat4(outputs[lineIndex] + frameIndex, mixed[lineIndex]);
+    }
+  }
+  lines.commitBlock();
+}
+
+}  // namespace
+
+// Each function copies `input`: no store can alias the copy, so it stays in registers.
+
+void addWeightedSum(const WeightedSpans& input, MonoBlock& output) {
+  const WeightedSpans inputCopy = input;
+  for (int frameIndex = 0; frameIndex < kBlockFrameCount; frameIndex += kLaneCount) {
+    Float4 sum = loadFloat4(&output[frameIndex]);
+    for (const Float4 line : loadWeighted(inputCopy, frameIndex)) {
+      sum += line;
+    }
+    storeFloat4(&output[frameIndex], sum);
+  }
+}
+
+void writeHadamardMix(const WeightedSpans& input, DelayLineBank& lines) {
+  writeTransform([input](int frameIndex) { return loadWeighted(input, frameIndex); }, lines);
+}
+
+void writeHadamardMix(const WeightedSpans& input, const LineBlocks& feedback,
+                      DelayLineBank& lines) {
+  const auto loadSum = [input, &feedback](int frameIndex) {
+    LineVectors sums = loadWeighted(input, frameIndex);
+    for (int lineIndex = 0; lineIndex < kLineCount; ++lineIndex) {
+      sums[lineIndex] += loadFloat4(&feedback[lineIndex][frameIndex]);
+    }
+    return sums;
+  };
+  writeTransform(loadSum, lines);
+}
+
+}  // namespace braidlight

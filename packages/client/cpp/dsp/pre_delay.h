@@ -1,0 +1,35 @@
+#pragma once
+
+#include "dsp/audio_block.h"
+#include "dsp/crossfade.h"
+#include "dsp/delay_line.h"
+
+namespace braidlight {
+
+/// A stereo delay of whole samples that crossfades to each new time. Construct it off the render
+/// thread; every other method is for the render thread.
+class PreDelay {
+ public:
+  /// The top of Pre-delay's range.
+  static constexpr double kMaxDelaySec = 0.25;
+
+  explicit PreDelay(double sampleRate);
+
+  void reset();
+  void process(StereoBlock& block, float delayMs);
+
+ private:
+  void setDelay(float delayMs);
+
+  double sampleRate_;
+  DelayLine left_;
+  DelayLine right_;
+  Crossfade leftCrossfade_;
+  Crossfade rightCrossfade_;
+  bool hasDelay_ = false;
+  float delayMs_ = 0.0F;
+  int ageSampleCount_ = 0;
+  int previousAgeSampleCount_ = 0;
+};
+
+}  // namespace braidlight
