@@ -47,7 +47,7 @@ void DelayModulator::reset() {
 
 void DelayModulator::advanceBlock(bool isFrozen) {
   const Int4 start = positions_;
-  directions_ = (start == depths_) | (start == -depths_) ? (start > 0 ? -1 : 1) : directions_;
+  directions_ = start == directions_ * depths_ ? -directions_ : directions_;
   const Int4 isBetweenSamples = (start & (kStepsPerSample - 1)) != 0;
   positions_ += isFrozen ? directions_ & isBetweenSamples : directions_;
 
