@@ -9,6 +9,7 @@ export const ICON_CODE_POINTS = {
   chevronRight: 0xe06f,
   chevronUp: 0xe070,
   circleAlert: 0xe077,
+  circleX: 0xe084,
   copy: 0xe09e,
   download: 0xe0b2,
   ellipsis: 0xe0b6,

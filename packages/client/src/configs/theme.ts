@@ -10,7 +10,12 @@ const darkPalette = {
   secondaryText: '#98a4b3',
   accent: '#4fd8c8',
   onAccent: '#06211e',
-  danger: '#ff8f87'
+  accentSurface: '#14302f',
+  danger: '#ff8f87',
+  onDanger: '#2b0806',
+  dangerSurface: '#35201f',
+  pressed: '#232b37',
+  scrim: 'rgba(3, 5, 8, 0.66)'
 };
 
 export type Palette = typeof darkPalette;
@@ -24,7 +29,12 @@ const lightPalette: Palette = {
   secondaryText: '#5f6a77',
   accent: '#00756b',
   onAccent: '#ffffff',
-  danger: '#b3261e'
+  accentSurface: '#e2efe8',
+  danger: '#b3261e',
+  onDanger: '#ffffff',
+  dangerSurface: '#f9e5e0',
+  pressed: '#efe9de',
+  scrim: 'rgba(20, 24, 31, 0.5)'
 };
 
 export const PALETTES: Record<ColorScheme, Palette> = {
@@ -46,6 +56,7 @@ export const FONT_FAMILIES = {
 export const TEXT_STYLES = {
   display: { fontFamily: FONT_FAMILIES.heading, fontSize: 32 },
   title: { fontFamily: FONT_FAMILIES.heading, fontSize: 20 },
+  dialogTitle: { fontFamily: FONT_FAMILIES.heading, fontSize: 18 },
   heading: { fontFamily: FONT_FAMILIES.heading, fontSize: 16 },
   button: { fontFamily: FONT_FAMILIES.heading, fontSize: 14 },
   label: { fontFamily: FONT_FAMILIES.heading, fontSize: 12 },
@@ -57,6 +68,7 @@ export const TEXT_STYLES = {
   },
   body: { fontFamily: FONT_FAMILIES.body, fontSize: 16 },
   detail: { fontFamily: FONT_FAMILIES.body, fontSize: 14 },
+  detailStrong: { fontFamily: FONT_FAMILIES.bodyStrong, fontSize: 14 },
   caption: { fontFamily: FONT_FAMILIES.body, fontSize: 12 }
 } as const satisfies Record<string, TextStyle>;
 
@@ -67,3 +79,9 @@ export const RADII = { control: 10, card: 14, sheet: 20 } as const;
 
 /** In points, from Apple's Human Interface Guidelines. */
 export const MIN_TOUCH_TARGET = 44;
+/** Leaves a margin around a touch target inside a row. */
+export const MIN_ROW_HEIGHT = 48;
+/** About 80 characters of body text per line. */
+export const READABLE_WIDTH = 640;
+
+export const OPACITIES = { pressed: 0.6, disabled: 0.35 } as const;

@@ -1,0 +1,100 @@
+import {
+  createContext,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode
+} from 'react';
+import { StyleSheet, View, type Insets } from 'react-native';
+
+import { useRequiredContext } from '../../app/useRequiredContext';
+import type { ConfirmationOptions } from './ConfirmationDialog';
+import { DialogOverlay, type DialogRequest } from './DialogOverlay';
+import type { MenuOptions } from './MenuDialog';
+import type { MessageOptions } from './MessageDialog';
+import type { NamePromptOptions } from './NamePromptDialog';
+
+interface Dialogs {
+  /** Resolves to false if the user cancels or dismisses the dialog. */
+  requestConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
+  showMenu: (options: MenuOptions) => void;
+  showMessage: (options: MessageOptions) => void;
+  showNamePrompt: (options: NamePromptOptions) => void;
+}
+
+interface QueueEntry {
+  id: number;
+  request: DialogRequest;
+  resolve: (isConfirmed: boolean) => void;
+}
+
+const DialogContext = createContext<Dialogs | null>(null);
+
+interface DialogProviderProps {
+  /** The edges of the root view that a dialog must not cover. */
+  insets?: Insets;
+  children: ReactNode;
+}
+
+/**
+ * Draws dialogs inside the root view, because `Alert` and `Modal` fail in an
+ * extension. A dialog that is requested while another is open waits in a queue.
+ */
+export function DialogProvider({
+  insets,
+  children
+}: DialogProviderProps): ReactElement {
+  const [queue, setQueue] = useState<QueueEntry[]>([]);
+  const nextId = useRef(0);
+  const [openEntry] = queue;
+
+  const dialogs = useMemo((): Dialogs => {
+    function enqueueDialog(request: DialogRequest): Promise<boolean> {
+      const id = nextId.current++;
+      return new Promise((resolve) =>
+        setQueue((entries) => [...entries, { id, request, resolve }])
+      );
+    }
+    return {
+      requestConfirmation: (options) =>
+        enqueueDialog({ kind: 'confirmation', options }),
+      showMenu: (options) => void enqueueDialog({ kind: 'menu', options }),
+      showMessage: (options) =>
+        void enqueueDialog({ kind: 'message', options }),
+      showNamePrompt: (options) =>
+        void enqueueDialog({ kind: 'namePrompt', options })
+    };
+  }, []);
+
+  return (
+    <DialogContext value={dialogs}>
+      {/* A view that is never flattened keeps its native children mounted when aria-hidden changes. */}
+      <View
+        collapsable={false}
+        aria-hidden={openEntry !== undefined}
+        style={styles.content}>
+        {children}
+      </View>
+      {openEntry && (
+        <DialogOverlay
+          key={openEntry.id}
+          request={openEntry.request}
+          insets={insets}
+          onClose={(isConfirmed) => {
+            setQueue((entries) =>
+              entries.filter((entry) => entry !== openEntry)
+            );
+            openEntry.resolve(isConfirmed);
+          }}
+        />
+      )}
+    </DialogContext>
+  );
+}
+
+export function useDialogs(): Dialogs {
+  return useRequiredContext(DialogContext, 'DialogProvider');
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });
