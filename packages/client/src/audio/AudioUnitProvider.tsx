@@ -1,0 +1,68 @@
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+
+import type { AudioUnit } from './AudioUnit';
+import {
+  AudioUnitContext,
+  ViewVisibilityContext,
+  type AudioUnitConnection
+} from './AudioUnitContext';
+import { AudioUnitStore } from './AudioUnitStore';
+import { createLiveValues } from './liveValues';
+import { LoadedPresetSync } from './LoadedPresetSync';
+import { SoundEditor } from './SoundEditor';
+
+function createConnection(audioUnit: AudioUnit): AudioUnitConnection | null {
+  const snapshot = audioUnit.getSnapshot();
+  if (!snapshot) {
+    return null;
+  }
+  const store = new AudioUnitStore(audioUnit, snapshot);
+  return {
+    store,
+    editor: new SoundEditor(store),
+    liveValues: createLiveValues(store)
+  };
+}
+
+/** Refreshes `store` now and on every frame. Returns the function that stops. */
+function startPolling(store: AudioUnitStore): () => void {
+  let frameRequestId: number;
+  function pollSnapshot(): void {
+    frameRequestId = requestAnimationFrame(pollSnapshot);
+    store.refreshState();
+  }
+  pollSnapshot();
+  return () => cancelAnimationFrame(frameRequestId);
+}
+
+interface AudioUnitProviderProps {
+  audioUnit: AudioUnit;
+  isVisible: boolean;
+  children: ReactNode;
+}
+
+/** Must be inside `AppProviders`. Renders nothing if the host has already destroyed the instance. */
+export function AudioUnitProvider({
+  audioUnit,
+  isVisible,
+  children
+}: AudioUnitProviderProps): ReactElement | null {
+  const connection = useMemo(() => createConnection(audioUnit), [audioUnit]);
+
+  useEffect(
+    () =>
+      connection && isVisible ? startPolling(connection.store) : undefined,
+    [connection, isVisible]
+  );
+
+  return (
+    connection && (
+      <AudioUnitContext value={connection}>
+        <ViewVisibilityContext value={isVisible}>
+          <LoadedPresetSync />
+          {children}
+        </ViewVisibilityContext>
+      </AudioUnitContext>
+    )
+  );
+}
