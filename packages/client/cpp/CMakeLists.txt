@@ -1,0 +1,43 @@
+# The host build of the engine. The Xcode project compiles the same sources for the phone.
+cmake_minimum_required(VERSION 3.20)
+project(braidlight LANGUAGES CXX)
+
+option(BRAIDLIGHT_BUILD_TESTS "Build the GoogleTest target braidlight_tests" OFF)
+option(BRAIDLIGHT_BUILD_BRIDGE "Build bridge/, which needs codegen output, folly and Boost" OFF)
+
+set(CMAKE_CXX_STANDARD 20)
+set(CMAKE_CXX_STANDARD_REQUIRED ON)
+set(CMAKE_CXX_EXTENSIONS OFF)
+set(CMAKE_CXX_VISIBILITY_PRESET hidden)
+set(CMAKE_POSITION_INDEPENDENT_CODE ON)
+add_compile_options(-Wall -Wextra)
+
+file(GLOB engine_sources CONFIGURE_DEPENDS dsp/*.cpp plugin/*.cpp)
+add_library(braidlight_engine STATIC ${engine_sources})
+target_include_directories(braidlight_engine PUBLIC ${CMAKE_CURRENT_SOURCE_DIR})
+target_compile_features(braidlight_engine PUBLIC cxx_std_20)
+# The block loops are vectorized only when optimized, so every build type uses -O3.
+target_compile_options(braidlight_engine PRIVATE -O3)
+
+if(EXISTS ${CMAKE_CURRENT_SOURCE_DIR}/bench/CMakeLists.txt)
+  add_subdirectory(bench EXCLUDE_FROM_ALL)
+endif()
+
+if(BRAIDLIGHT_BUILD_TESTS)
+  # GoogleTest is built from source, so that it matches the sanitizers and the target CPU.
+  set(GOOGLETEST_SOURCE_DIR /usr/src/googletest CACHE PATH "GoogleTest's source directory")
+  set(BUILD_GMOCK OFF CACHE BOOL "")
+  add_subdirectory(${GOOGLETEST_SOURCE_DIR} googletest EXCLUDE_FROM_ALL)
+
+  file(GLOB test_sources CONFIGURE_DEPENDS dsp/__tests__/*_test.cpp plugin/__tests__/*_test.cpp)
+  add_executable(braidlight_tests ${test_sources})
+  target_link_libraries(braidlight_tests PRIVATE braidlight_engine GTest::gtest_main ${CMAKE_DL_LIBS})
+  target_precompile_headers(braidlight_tests PRIVATE <gtest/gtest.h>)
+
+  enable_testing()
+  add_test(NAME braidlight_tests COMMAND braidlight_tests --gtest_brief=1)
+endif()
+
+if(BRAIDLIGHT_BUILD_BRIDGE)
+  add_subdirectory(bridge)
+endif()

@@ -1,0 +1,38 @@
+#pragma once
+
+#include <optional>
+
+#include "plugin/midi_mapping.h"
+
+namespace braidlight {
+
+/// One mapping, with the history that the toggle and pickup modes need. Render thread only.
+class MidiBinding {
+ public:
+  MidiBinding(const ParameterDefinition& parameter, const MidiMapping& mapping);
+
+  [[nodiscard]] const MidiMapping& getMapping() const { return mapping_; }
+
+  [[nodiscard]] bool matchesControl(MidiControl control) const;
+
+  /// Returns the parameter's new value, or nothing if `message` leaves it at `currentValue`.
+  std::optional<float> applyMessage(const MidiMessage& message, float currentValue);
+
+ private:
+  [[nodiscard]] float convertControlPositionToValue(float controlPosition) const;
+  [[nodiscard]] float convertValueToControlPosition(float value) const;
+  [[nodiscard]] std::optional<float> computeValue(const MidiMessage& message,
+                                                  float currentValue) const;
+  [[nodiscard]] bool isPress(float controlPosition) const;
+  [[nodiscard]] bool isPickedUp(float controlPosition, float currentValue) const;
+
+  const ParameterDefinition& parameter_;
+  MidiMapping mapping_;
+  float minKnobPosition_;
+  float maxKnobPosition_;
+  std::optional<float> previousControlPosition_;
+  /// The value that the previous message produced, if it produced one.
+  std::optional<float> previousValue_;
+};
+
+}  // namespace braidlight
