@@ -8,6 +8,7 @@ const globals = require('globals');
 const typescriptEslint = require('typescript-eslint');
 
 const importRules = require('./scripts/eslint/importRules');
+const workletCallsRule = require('./scripts/eslint/workletCallsRule');
 
 const JEST_FILES = ['**/__tests__/**', 'packages/client/test/**'];
 
@@ -46,6 +47,18 @@ module.exports = defineConfig(
     }
   },
   importRules,
+  {
+    files: ['packages/*/src/**/*.{ts,tsx}'],
+    plugins: { braidlight: { rules: { 'worklet-calls': workletCallsRule } } },
+    rules: {
+      'braidlight/worklet-calls': 'error',
+      // A worklet captures its callees when it is defined, so they are not hoisted.
+      '@typescript-eslint/no-use-before-define': [
+        'error',
+        { functions: true, variables: false }
+      ]
+    }
+  },
   {
     files: JEST_FILES,
     extends: [jestPlugin.configs['flat/recommended']],
