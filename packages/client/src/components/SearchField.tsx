@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '../configs/theme';
 import { useTheme } from '../theme/ThemeProvider';
@@ -9,11 +9,13 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
 interface SearchFieldProps {
+  ref?: Ref<TextInput>;
   value: string;
   onChangeText: (text: string) => void;
 }
 
 export function SearchField({
+  ref,
   value,
   onChangeText
 }: SearchFieldProps): ReactElement {
@@ -27,6 +29,7 @@ export function SearchField({
       ]}>
       <Icon name='search' size={18} />
       <AppTextInput
+        ref={ref}
         role='searchbox'
         aria-label={t('search.label')}
         placeholder={t('search.label')}

@@ -11,6 +11,8 @@ const darkPalette = {
   accent: '#4fd8c8',
   onAccent: '#06211e',
   accentSurface: '#14302f',
+  grain: '#ffb86b',
+  ghost: '#b79cff',
   danger: '#ff8f87',
   onDanger: '#2b0806',
   dangerSurface: '#35201f',
@@ -30,6 +32,8 @@ const lightPalette: Palette = {
   accent: '#00756b',
   onAccent: '#ffffff',
   accentSurface: '#e2efe8',
+  grain: '#d9822b',
+  ghost: '#7d5ce0',
   danger: '#b3261e',
   onDanger: '#ffffff',
   dangerSurface: '#f9e5e0',
@@ -69,6 +73,7 @@ export const TEXT_STYLES = {
   body: { fontFamily: FONT_FAMILIES.body, fontSize: 16 },
   detail: { fontFamily: FONT_FAMILIES.body, fontSize: 14 },
   detailStrong: { fontFamily: FONT_FAMILIES.bodyStrong, fontSize: 14 },
+  footnote: { fontFamily: FONT_FAMILIES.body, fontSize: 13 },
   caption: { fontFamily: FONT_FAMILIES.body, fontSize: 12 }
 } as const satisfies Record<string, TextStyle>;
 

@@ -1,5 +1,6 @@
 import {
   createContext,
+  useCallback,
   useMemo,
   useRef,
   useState,
@@ -14,6 +15,7 @@ import { DialogOverlay, type DialogRequest } from './DialogOverlay';
 import type { MenuOptions } from './MenuDialog';
 import type { MessageOptions } from './MessageDialog';
 import type { NamePromptOptions } from './NamePromptDialog';
+import { Toast } from './Toast';
 
 interface Dialogs {
   /** Resolves to false if the user cancels or dismisses the dialog. */
@@ -21,6 +23,7 @@ interface Dialogs {
   showMenu: (options: MenuOptions) => void;
   showMessage: (options: MessageOptions) => void;
   showNamePrompt: (options: NamePromptOptions) => void;
+  showToast: (message: string) => void;
 }
 
 interface QueueEntry {
@@ -48,6 +51,8 @@ export function DialogProvider({
   const [queue, setQueue] = useState<QueueEntry[]>([]);
   const nextId = useRef(0);
   const [openEntry] = queue;
+  const [toastMessage, setToastMessage] = useState<string | null>(null);
+  const hideToast = useCallback(() => setToastMessage(null), []);
 
   const dialogs = useMemo((): Dialogs => {
     function enqueueDialog(request: DialogRequest): Promise<boolean> {
@@ -63,7 +68,8 @@ export function DialogProvider({
       showMessage: (options) =>
         void enqueueDialog({ kind: 'message', options }),
       showNamePrompt: (options) =>
-        void enqueueDialog({ kind: 'namePrompt', options })
+        void enqueueDialog({ kind: 'namePrompt', options }),
+      showToast: setToastMessage
     };
   }, []);
 
@@ -87,6 +93,14 @@ export function DialogProvider({
             );
             openEntry.resolve(isConfirmed);
           }}
+        />
+      )}
+      {toastMessage !== null && (
+        <Toast
+          key={toastMessage}
+          message={toastMessage}
+          topInset={insets?.top}
+          onTimeout={hideToast}
         />
       )}
     </DialogContext>
