@@ -16,9 +16,6 @@ struct LoadedPreset {
   bool operator==(const LoadedPreset&) const = default;
 };
 
-/// Returns false for the one value that presets leave alone: a locked Mix. Any thread.
-bool isControlledByPreset(int address, const ParameterValues& baseValues);
-
 /// Returns whether `baseValues` differ from the preset's saved values. Any thread.
 bool isPresetModified(const LoadedPreset& preset, const ParameterValues& baseValues);
 

@@ -15,14 +15,13 @@ class MidiBinding {
 
   [[nodiscard]] bool matchesControl(MidiControl control) const;
 
-  /// Returns the parameter's new value, or nothing if `message` leaves it at `currentValue`.
-  std::optional<float> applyMessage(const MidiMessage& message, float currentValue);
+  /// Returns the parameter's new value, or nothing if it stays at `currentValue`.
+  std::optional<float> applyControlPosition(float controlPosition, float currentValue);
 
  private:
   [[nodiscard]] float convertControlPositionToValue(float controlPosition) const;
   [[nodiscard]] float convertValueToControlPosition(float value) const;
-  [[nodiscard]] std::optional<float> computeValue(const MidiMessage& message,
-                                                  float currentValue) const;
+  [[nodiscard]] std::optional<float> computeValue(float controlPosition, float currentValue) const;
   [[nodiscard]] bool isPress(float controlPosition) const;
   [[nodiscard]] bool isPickedUp(float controlPosition, float currentValue) const;
 

@@ -23,6 +23,12 @@ constexpr bool isEnabled(const ParameterValues& values, ParameterAddress address
   return values[getIndex(address)] != 0.0F;
 }
 
+/// Returns whether presets and Orbits must leave the parameter alone. Only Mix has a lock.
+constexpr bool isLocked(const ParameterValues& values, int address) {
+  return address == getIndex(ParameterAddress::kMix) &&
+         isEnabled(values, ParameterAddress::kMixLockEnabled);
+}
+
 /// Converts a JavaScript number to an address, id or index. Returns -1 unless `number` is a
 /// non-negative integer that fits an int.
 int convertToIndex(double number);

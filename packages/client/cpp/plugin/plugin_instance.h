@@ -59,7 +59,7 @@ class PluginInstance {
   [[nodiscard]] StoredRecord getState() const;
   /// Applies `record` in one step. Returns false, and changes nothing, if it is not a host state.
   bool restoreState(const StoredRecord& record);
-  /// Ends the gestures of a view that disappears during a touch.
+  /// Ends the open gestures of a view that disappears, and its MIDI Learn.
   void endAllGestures();
   /// Calls `publishEvent`, in order, for each gesture boundary and each value that the host did not
   /// write. `setHostParameter` ignores the echoes that `publishEvent` causes. One thread at a time.
@@ -68,8 +68,8 @@ class PluginInstance {
   // The host's side. Any thread: these methods neither lock nor allocate.
 
   /// Returns the base value, or 0 for an invalid `address`.
-  [[nodiscard]] float getParameter(int address) const;
-  void setHostParameter(int address, double value);
+  [[nodiscard]] float getParameter(std::uint64_t address) const;
+  void setHostParameter(std::uint64_t address, double value);
   [[nodiscard]] bool isBypassed() const { return renderState_.isBypassed; }
   void setBypassed(bool isBypassed) { renderState_.isBypassed = isBypassed; }
   /// Empties the audio buffers and restarts the Orbits before the next frame is rendered.
