@@ -60,7 +60,7 @@ export interface PluginInstance extends AudioUnit {
   getTailSec(): number;
   /** Returns, in order, the gestures and the values that the host did not write since the previous call. */
   drainParameterEvents(): ParameterEvent[];
-  /** Ends the gestures of a view that disappears during a touch. */
+  /** Ends the open gestures of a view that disappears, and its MIDI Learn. */
   endAllGestures(): void;
   /** Frees the instance. Every later call on it does nothing and returns null. */
   destroy(): void;
