@@ -8,8 +8,9 @@ import {
 } from './AudioUnitContext';
 import { AudioUnitStore } from './AudioUnitStore';
 import { createLiveValues } from './liveValues';
-import { LoadedPresetSync } from './LoadedPresetSync';
 import { SoundEditor } from './SoundEditor';
+import { useLoadedPresetSync } from './useLoadedPresetSync';
+import { useMidiMappings } from './useMidiMappings';
 
 function createConnection(audioUnit: AudioUnit): AudioUnitConnection | null {
   const snapshot = audioUnit.getSnapshot();
@@ -33,6 +34,13 @@ function startPolling(store: AudioUnitStore): () => void {
   }
   pollSnapshot();
   return () => cancelAnimationFrame(frameRequestId);
+}
+
+/** Passes on to the instance what other surfaces changed in the stored presets and MIDI mappings. */
+function StoredDataSync(): null {
+  useLoadedPresetSync();
+  useMidiMappings();
+  return null;
 }
 
 interface AudioUnitProviderProps {
@@ -59,7 +67,7 @@ export function AudioUnitProvider({
     connection && (
       <AudioUnitContext value={connection}>
         <ViewVisibilityContext value={isVisible}>
-          <LoadedPresetSync />
+          <StoredDataSync />
           {children}
         </ViewVisibilityContext>
       </AudioUnitContext>

@@ -60,17 +60,22 @@ export class AudioUnitStore {
     return this.heldAddresses.has(address);
   }
 
-  /** `command` must call exactly one of the methods that `appliedCommandCount` counts. */
-  sendCommand(command: (audioUnit: AudioUnit) => void): void {
+  /**
+   * `command` must call exactly one of the methods that `appliedCommandCount` counts.
+   * Returns the first such count whose snapshot includes the command.
+   */
+  sendCommand(command: (audioUnit: AudioUnit) => void): number {
     command(this.audioUnit);
-    this.sentCommandCount++;
+    return ++this.sentCommandCount;
   }
 
   setParameter(address: number, value: number): void {
-    this.sendCommand((unit) => unit.setParameter(address, value));
+    const commandCount = this.sendCommand((unit) =>
+      unit.setParameter(address, value)
+    );
     this.pendingWrites.set(address, {
       value: Math.fround(value),
-      commandCount: this.sentCommandCount
+      commandCount
     });
   }
 

@@ -9,7 +9,11 @@ import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useAudioUnitConnection } from './AudioUnitContext';
-import { createDragWorklets, type DragWorklets } from './dragWorklets';
+import {
+  useDragWorklets,
+  type DragListeners,
+  type DragWorklets
+} from './useDragWorklets';
 import { useEditParameters } from './useEditParameters';
 import { useParameterAccessibility } from './useParameterAccessibility';
 
@@ -22,7 +26,7 @@ export interface ValueControl extends DragWorklets {
 }
 
 export interface ParameterControl extends ValueControl {
-  /** A worklet. */
+  /** @worklet */
   resetToDefault: () => void;
 }
 
@@ -42,23 +46,22 @@ export function useParameterControl(key: ParameterKey): ParameterControl {
     };
   }, [editor, key]);
 
-  const dragWorklets = useMemo(
-    () =>
-      createDragWorklets(parameter, position, {
-        onBegin: () => {
-          // A gesture that began after the unmount would never end.
-          if (isMounted.current) {
-            editor.beginGesture(key);
-          }
-        },
-        onChange: (value) => editor.updateGesture(key, value),
-        onEnd: (finalValue) => {
-          // The host or MIDI may have written the parameter since the last change.
-          editor.updateGesture(key, finalValue);
-          editor.endGesture(key);
+  const dragListeners = useMemo(
+    (): DragListeners => ({
+      onBegin: () => {
+        // A gesture that began after the unmount would never end.
+        if (isMounted.current) {
+          editor.beginGesture(key);
         }
-      }),
-    [editor, key, parameter, position]
+      },
+      onChange: (value) => editor.updateGesture(key, value),
+      onEnd: (finalValue) => {
+        // The host or MIDI may have written the parameter since the last change.
+        editor.updateGesture(key, finalValue);
+        editor.endGesture(key);
+      }
+    }),
+    [editor, key]
   );
 
   const { defaultValue } = parameter;
@@ -68,7 +71,7 @@ export function useParameterControl(key: ParameterKey): ParameterControl {
   }, [defaultValue, editParameters, key]);
 
   return {
-    ...dragWorklets,
+    ...useDragWorklets(parameter, position, dragListeners),
     parameter,
     position,
     resetToDefault,

@@ -9,7 +9,7 @@ import { useAudioUnitState } from './useAudioUnitState';
  * Keeps the instance's loaded preset equal to its stored file, which any surface can rename,
  * overwrite or delete. It never changes the sound.
  */
-export function LoadedPresetSync(): null {
+export function useLoadedPresetSync(): void {
   const { store } = useAudioUnitConnection();
   const library = usePresetLibrary();
   const loadedPreset = useAudioUnitState((state) => state.loadedPreset);
@@ -47,6 +47,4 @@ export function LoadedPresetSync(): null {
       isCurrent = false;
     };
   }, [library, loadedPreset, store]);
-
-  return null;
 }

@@ -1,0 +1,60 @@
+import { serializeMidiMappings, type MidiMapping } from '@braidlight/logic';
+import { useCallback, useEffect, useState } from 'react';
+
+import { useCommonServices } from '../app/ServicesContext';
+import {
+  readMidiMappings,
+  writeMidiMappings
+} from '../data/midiMappingStorage';
+import { useAudioUnitConnection } from './AudioUnitContext';
+import { useIsViewVisible } from './useAudioUnitState';
+
+export type MappingsUpdate = (storedMappings: MidiMapping[]) => MidiMapping[];
+
+interface MidiMappings {
+  mappings: readonly MidiMapping[];
+  /** Reads the stored mappings, shows them, sends them to the instances and returns them. */
+  reloadMappings: () => MidiMapping[];
+  /** @throws if the result cannot be stored. The stored mappings then stay in effect. */
+  updateMappings: (update: MappingsUpdate) => void;
+}
+
+/**
+ * Another view or another host's process can change the stored mappings, so they are read
+ * whenever the view appears and before each update.
+ */
+export function useMidiMappings(): MidiMappings {
+  const { keyValueStorage } = useCommonServices();
+  const { store } = useAudioUnitConnection();
+  const isVisible = useIsViewVisible();
+  const [mappings, setMappings] = useState(() =>
+    readMidiMappings(keyValueStorage)
+  );
+
+  const reloadMappings = useCallback(() => {
+    const storedMappings = readMidiMappings(keyValueStorage);
+    setMappings(storedMappings);
+    store.setMidiMappings(serializeMidiMappings(storedMappings));
+    return storedMappings;
+  }, [keyValueStorage, store]);
+
+  const updateMappings = useCallback(
+    (update: MappingsUpdate) => {
+      try {
+        const storedMappings = readMidiMappings(keyValueStorage);
+        writeMidiMappings(keyValueStorage, update(storedMappings));
+      } finally {
+        reloadMappings();
+      }
+    },
+    [keyValueStorage, reloadMappings]
+  );
+
+  useEffect(() => {
+    if (isVisible) {
+      reloadMappings();
+    }
+  }, [isVisible, reloadMappings]);
+
+  return { mappings, reloadMappings, updateMappings };
+}

@@ -1,0 +1,155 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutRectangle
+} from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { RADII, SPACING } from '../configs/theme';
+import { useTheme } from '../theme/ThemeProvider';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { useAnnouncement } from './useAnnouncement';
+import { useSheetMotion } from './useSheetMotion';
+
+/** What the view that mounts a sheet decides. */
+export interface SheetPlacement {
+  /** Where the open sheet is, in the coordinates of its parent. */
+  frame: LayoutRectangle;
+  /** Called once the sheet has slid out. The parent then unmounts it. */
+  onClose: () => void;
+}
+
+interface SheetProps extends SheetPlacement {
+  title: string;
+  isTitleHidden?: boolean;
+  /** Between the title and Close. */
+  headerContent?: ReactNode;
+  /** Dims and blocks the rest of the view, which otherwise stays usable. */
+  isDimmed?: boolean;
+  /** False if `children` scroll by themselves. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** Drawn inside the root view, because a presented sheet fails in an extension. */
+export function Sheet({
+  frame: { x, y, width, height },
+  onClose,
+  title,
+  isTitleHidden = false,
+  headerContent,
+  isDimmed = false,
+  isScrollable = true,
+  children
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { hiddenFraction, dragGesture, dismissSheet } = useSheetMotion(
+    height,
+    onClose
+  );
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: 1 - hiddenFraction.get()
+  }));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: hiddenFraction.get() * height }]
+  }));
+  useAnnouncement(title);
+
+  return (
+    <View
+      testID='sheet'
+      role='dialog'
+      aria-label={title}
+      aria-modal={isDimmed}
+      onAccessibilityEscape={dismissSheet}
+      style={[StyleSheet.absoluteFill, styles.overlay]}>
+      {isDimmed && (
+        <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+          <Pressable
+            testID='sheet-backdrop'
+            accessible={false}
+            tabIndex={-1}
+            onPress={dismissSheet}
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+          />
+        </Animated.View>
+      )}
+      <Animated.View
+        style={[
+          styles.surface,
+          { left: x, top: y, width, height },
+          { backgroundColor: colors.background, borderColor: colors.border },
+          slideStyle
+        ]}>
+        <GestureDetector gesture={dragGesture}>
+          <View>
+            <View
+              style={[styles.grabber, { backgroundColor: colors.border }]}
+            />
+            <View style={styles.header}>
+              {!isTitleHidden && (
+                <AppText role='heading' variant='title' style={styles.title}>
+                  {title}
+                </AppText>
+              )}
+              <View style={styles.headerContent}>{headerContent}</View>
+              <IconButton
+                icon='x'
+                label={t('common.close')}
+                onPress={dismissSheet}
+              />
+            </View>
+          </View>
+        </GestureDetector>
+        {isScrollable ? (
+          <ScrollView
+            alwaysBounceVertical={false}
+            indicatorStyle='white'
+            contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { overflow: 'hidden', pointerEvents: 'box-none' },
+  surface: {
+    position: 'absolute',
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0
+  },
+  grabber: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: SPACING.xs,
+    borderRadius: 2
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    paddingBottom: 2
+  },
+  title: { marginRight: SPACING.md },
+  headerContent: { flex: 1 },
+  content: {
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.md
+  }
+});

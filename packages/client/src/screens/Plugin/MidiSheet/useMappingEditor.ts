@@ -1,0 +1,118 @@
+import {
+  assignMidiMapping,
+  createMidiMapping,
+  findConflictingMappings,
+  type MidiMapping,
+  type ParameterKey
+} from '@braidlight/logic';
+import { useMachine } from '@xstate/react';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCommonServices } from '../../../app/ServicesContext';
+import { armMidiLearn } from '../../../audio/armMidiLearn';
+import { useAudioUnitConnection } from '../../../audio/AudioUnitContext';
+import { useIsViewVisible } from '../../../audio/useAudioUnitState';
+import {
+  useMidiMappings,
+  type MappingsUpdate
+} from '../../../audio/useMidiMappings';
+import { useDialogs } from '../../../components/Dialog/DialogProvider';
+import { midiLearnMachine } from '../../../state/midiLearnMachine';
+import { describeControl } from './midiText';
+
+export type MappingChanges = Partial<
+  Pick<MidiMapping, 'min' | 'max' | 'channel' | 'controlMode'>
+>;
+
+export interface MappingEditor {
+  mappings: readonly MidiMapping[];
+  /** The parameter that is waiting for a control. */
+  listeningKey: ParameterKey | null;
+  remainingSec: number;
+  /** The parameter whose Learn has just timed out. */
+  timedOutKey: ParameterKey | null;
+  startLearn: (paramKey: ParameterKey) => void;
+  cancelLearn: () => void;
+  editMapping: (paramKey: ParameterKey, changes: MappingChanges) => void;
+  clearMapping: (paramKey: ParameterKey) => void;
+}
+
+/** Connects the Learn machine to the instance, the stored mappings and the dialogs. */
+export function useMappingEditor(
+  onMappingSaved: (mapping: MidiMapping) => void
+): MappingEditor {
+  const { t } = useTranslation();
+  const { createUuid } = useCommonServices();
+  const { store } = useAudioUnitConnection();
+  const { requestConfirmation, showMessage } = useDialogs();
+  const { mappings, reloadMappings, updateMappings } = useMidiMappings();
+  const isVisible = useIsViewVisible();
+
+  function findConflictNames(mapping: MidiMapping): string[] {
+    return findConflictingMappings(reloadMappings(), mapping).map(
+      ({ paramKey }) => t(`parameters.${paramKey}`)
+    );
+  }
+
+  function applyUpdate(update: MappingsUpdate): void {
+    try {
+      updateMappings(update);
+    } catch {
+      showMessage({
+        title: t('midiSheet.saveFailed.title'),
+        message: t('midiSheet.saveFailed.message')
+      });
+    }
+  }
+
+  // The machine keeps the first render's effects, so they read only values that never change.
+  const [state, send] = useMachine(midiLearnMachine, {
+    input: {
+      armLearn: (paramKey, onControl) =>
+        armMidiLearn(store, paramKey, onControl),
+      createMapping: (paramKey, control) =>
+        createMidiMapping(createUuid(), paramKey, control),
+      hasConflict: (mapping) => findConflictNames(mapping).length > 0,
+      confirmReassignment: (mapping) =>
+        requestConfirmation({
+          title: t('midiSheet.reassign.title', {
+            control: describeControl(t, mapping)
+          }),
+          message: t('midiSheet.reassign.message', {
+            currentNames: findConflictNames(mapping).join(', '),
+            newName: t(`parameters.${mapping.paramKey}`)
+          }),
+          confirmLabel: t('midiSheet.reassign.confirm')
+        }),
+      saveMapping: (mapping) => {
+        applyUpdate((stored) => assignMidiMapping(stored, mapping));
+        onMappingSaved(mapping);
+      }
+    }
+  });
+
+  useEffect(() => {
+    if (!isVisible) {
+      send({ type: 'cancel' });
+    }
+  }, [isVisible, send]);
+
+  const { paramKey: learnKey, remainingSec } = state.context;
+  return {
+    mappings,
+    listeningKey: state.matches({ armed: 'listening' }) ? learnKey : null,
+    remainingSec,
+    timedOutKey: state.matches('timedOut') ? learnKey : null,
+    startLearn: (paramKey) => send({ type: 'learn', paramKey }),
+    cancelLearn: () => send({ type: 'cancel' }),
+    editMapping: (key, changes) => {
+      const mapping = reloadMappings().find(({ paramKey }) => paramKey === key);
+      if (mapping) {
+        send({ type: 'submit', mapping: { ...mapping, ...changes } });
+      }
+    },
+    clearMapping: (key) =>
+      applyUpdate((stored) => stored.filter(({ paramKey }) => paramKey !== key))
+  };
+}
