@@ -128,3 +128,33 @@ export function measureChannelCorrelation({
     Math.sqrt(computeDotProduct(left, left) * computeDotProduct(right, right))
   );
 }
+
+/**
+ * Returns how far the highest peak of the energy envelope (0.5 ms Hann window) between `startMs`
+ * and `endMs` is above the envelope's median within 10 ms of it, as the mean of the channels.
+ */
+export function measureReflectionProminenceDb(
+  { left, right, sampleRate }: StereoSignal,
+  startMs: number,
+  endMs: number
+): number {
+  const framesPerMs = sampleRate / 1000;
+  const window = createHannWindow(Math.round(framesPerMs / 2));
+  const prominencesDb = [left, right].map((samples) => {
+    const powers = samples.map((sample) => sample * sample);
+    const envelope = powers
+      .subarray(0, -window.length)
+      .map((_, index) => computeDotProduct(window, powers.subarray(index)));
+    const peak = Math.max(
+      ...envelope.subarray(startMs * framesPerMs, endMs * framesPerMs)
+    );
+    const peakIndex = envelope.indexOf(peak);
+    const neighbors = envelope
+      .slice(peakIndex - 10 * framesPerMs, peakIndex + 10 * framesPerMs)
+      .sort();
+    return convertPowerToDb(
+      peak / neighbors[Math.floor(neighbors.length / 2)]!
+    );
+  });
+  return computeMean(prominencesDb);
+}
