@@ -7,9 +7,15 @@ import {
 } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ContainerRoot } from '../src/app/ContainerRoot';
 import type { ContainerServices } from '../src/app/services';
+
+const PHONE_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 }
+};
 
 /** Lets pending promises settle, such as the reads and writes of the in-memory services. */
 export async function flushPromises() {
@@ -26,9 +32,9 @@ export async function renderContainer(
 ) {
   render(
     <View>
-      <View testID='container-app'>
+      <SafeAreaProvider testID='container-app' initialMetrics={PHONE_METRICS}>
         <ContainerRoot services={services} />
-      </View>
+      </SafeAreaProvider>
       {sibling}
     </View>
   );

@@ -1,9 +1,13 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { AppState, useColorScheme } from 'react-native';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  useSafeAreaInsets
+} from 'react-native-safe-area-context';
 
-import { AppText } from '../components/AppText';
 import { DialogProvider } from '../components/Dialog/DialogProvider';
-import { i18n } from '../i18n';
+import { TabNavigator } from '../navigation/TabNavigator';
 import { AppProviders } from './AppProviders';
 import type { ContainerServices } from './services';
 import { ContainerServicesContext } from './ServicesContext';
@@ -17,6 +21,15 @@ function isAppInForeground(): boolean {
   return (
     AppState.currentState !== 'background' &&
     AppState.currentState !== 'inactive'
+  );
+}
+
+function ContainerContent(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <DialogProvider insets={insets}>
+      <TabNavigator />
+    </DialogProvider>
   );
 }
 
@@ -37,9 +50,9 @@ export function ContainerRoot({ services }: ContainerRootProps): ReactElement {
         colorScheme={colorScheme}
         allowFontScaling
         isForeground={isForeground}>
-        <DialogProvider>
-          <AppText variant='display'>{i18n.t('common.appName')}</AppText>
-        </DialogProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ContainerContent />
+        </SafeAreaProvider>
       </AppProviders>
     </ContainerServicesContext>
   );

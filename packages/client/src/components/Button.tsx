@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../configs/icons';
 import {
@@ -19,12 +19,15 @@ const VARIANT_COLORS = {
   destructive: { fill: 'danger', border: 'danger', content: 'onDanger' }
 } as const satisfies Record<string, Record<string, ColorName>>;
 
-interface ButtonProps extends Omit<TouchableProps, 'children'> {
+export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: IconName;
   variant?: keyof typeof VARIANT_COLORS;
   /** Draws a shorter button, for a row or a header. The touch target keeps its size. */
   isCompact?: boolean;
+  /** Covers the label with an activity indicator. */
+  isBusy?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -32,12 +35,14 @@ export function Button({
   icon,
   variant = 'secondary',
   isCompact = false,
+  isBusy = false,
+  maxFontSizeMultiplier,
   ...touchableProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { fill, border, content } = VARIANT_COLORS[variant];
   return (
-    <Touchable aria-label={label} {...touchableProps}>
+    <Touchable aria-label={label} aria-busy={isBusy} {...touchableProps}>
       <View
         style={[
           styles.surface,
@@ -45,9 +50,19 @@ export function Button({
           { backgroundColor: colors[fill], borderColor: colors[border] }
         ]}>
         {icon && <Icon name={icon} size={16} color={colors[content]} />}
-        <AppText variant='button' color={content} style={styles.label}>
+        <AppText
+          variant='button'
+          color={content}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={styles.label}>
           {label}
         </AppText>
+        {isBusy && (
+          <ActivityIndicator
+            color={colors[content]}
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors[fill] }]}
+          />
+        )}
       </View>
     </Touchable>
   );
@@ -63,7 +78,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.control,
-    borderWidth: 1
+    borderWidth: 1,
+    overflow: 'hidden'
   },
   compactSurface: { minHeight: 34, paddingHorizontal: SPACING.md },
   label: { flexShrink: 1, textAlign: 'center' }

@@ -71,6 +71,12 @@ export const TEXT_STYLES = {
     textTransform: 'uppercase'
   },
   body: { fontFamily: FONT_FAMILIES.body, fontSize: 16 },
+  paragraph: { fontFamily: FONT_FAMILIES.body, fontSize: 15, lineHeight: 21 },
+  introduction: {
+    fontFamily: FONT_FAMILIES.body,
+    fontSize: 17,
+    lineHeight: 25
+  },
   detail: { fontFamily: FONT_FAMILIES.body, fontSize: 14 },
   detailStrong: { fontFamily: FONT_FAMILIES.bodyStrong, fontSize: 14 },
   footnote: { fontFamily: FONT_FAMILIES.body, fontSize: 13 },

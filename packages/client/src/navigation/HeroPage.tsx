@@ -1,0 +1,66 @@
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedRef,
+  useAnimatedStyle,
+  useScrollOffset
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HeroBanner } from '../components/HeroBanner';
+import { PALETTES, SPACING } from '../configs/theme';
+import { layoutStyles } from '../theme/layoutStyles';
+
+/** The status bar's background is opaque before the banner's title scrolls beneath it. */
+const FADE_DISTANCE = 100;
+
+interface HeroPageProps {
+  subtitle: string;
+  children: ReactNode;
+}
+
+/** A tab's first screen, with the artwork in place of a navigation bar. */
+export function HeroPage({ subtitle, children }: HeroPageProps): ReactElement {
+  const { top: topInset } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollOffset = useScrollOffset(scrollRef);
+  useScrollToTop(scrollRef);
+
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(
+      scrollOffset.value,
+      [0, FADE_DISTANCE],
+      [0, 1],
+      'clamp'
+    )
+  }));
+
+  return (
+    <View style={layoutStyles.fill}>
+      {isFocused && <StatusBar barStyle='light-content' />}
+      <Animated.ScrollView ref={scrollRef}>
+        <HeroBanner subtitle={subtitle} topInset={topInset} />
+        <View style={[layoutStyles.readableColumn, styles.content]}>
+          {children}
+        </View>
+      </Animated.ScrollView>
+      <Animated.View
+        style={[styles.statusBarBackground, { height: topInset }, fadeStyle]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.xl },
+  statusBarBackground: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: PALETTES.dark.background
+  }
+});
