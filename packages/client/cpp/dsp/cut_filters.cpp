@@ -1,38 +1,22 @@
 #include "dsp/cut_filters.h"
 
-#include <algorithm>
-#include <cmath>
-#include <numbers>
-
 namespace braidlight {
 namespace {
 
-/// Keeps a cutoff below the Nyquist frequency, where the filter's design has a singularity.
-constexpr float kMaxCutoffRatio = 0.49F;
-/// 1 / Q of a Butterworth response.
-constexpr float kInverseQ = std::numbers::sqrt2_v<float>;
+constexpr Float4x4 kIdentityMatrix = {Float4{1, 0, 0, 0}, Float4{0, 1, 0, 0}, Float4{0, 0, 1, 0},
+                                      Float4{0, 0, 0, 1}};
 
-/// Only the high cut's output includes the `low` state.
-constexpr Float4 kLowToOutput = {0.0F, 0.0F, 1.0F, 1.0F};
-
-Float4 combineLanes(Float4 lowCut, Float4 highCut) {
-  return __builtin_shufflevector(lowCut, highCut, 0, 1, 6, 7);
+inline Float4 filterInSeries(const StateVariableFilter& lowCut, const StateVariableFilter& highCut,
+                             Float4 input, Float4x4& states) {
+  const Float4 highPass = lowCut.filterFrame(input, states[0], states[1]).highPass;
+  return highCut.filterFrame(highPass, states[2], states[3]).lowPass;
 }
 
-Float4 computeIntegratorGain(float cutoffHz, float sampleRate) {
-  const float cutoffRatio = std::min(cutoffHz / sampleRate, kMaxCutoffRatio);
-  return broadcastFloat4(std::tan(std::numbers::pi_v<float> * cutoffRatio));
+inline Float4 multiplyByMatrix(Float4 values, const Float4x4& rows) {
+  return (values[0] * rows[0] + values[1] * rows[1]) + (values[2] * rows[2] + values[3] * rows[3]);
 }
 
 }  // namespace
-
-inline void CutFilters::Coefficients::addScaled(const Coefficients& other, float scale) {
-  bandToBand += scale * other.bandToBand;
-  errorToBand += scale * other.errorToBand;
-  errorToLow += scale * other.errorToLow;
-  errorToOutput += scale * other.errorToOutput;
-  bandToOutput += scale * other.bandToOutput;
-}
 
 CutFilters::CutFilters(double sampleRate)
     : sampleRate_(static_cast<float>(sampleRate)), lowCutHz_(sampleRate), highCutHz_(sampleRate) {}
@@ -40,72 +24,85 @@ CutFilters::CutFilters(double sampleRate)
 void CutFilters::reset() {
   lowCutHz_.reset();
   highCutHz_.reset();
-  hasCoefficients_ = false;
-  band_ = Float4{};
-  low_ = Float4{};
-  outputs_ = {};
+  hasDesign_ = false;
+  leftStates_ = Float4{};
+  rightStates_ = Float4{};
 }
 
 void CutFilters::process(StereoBlock& block, float lowCutHz, float highCutHz) {
   lowCutHz_.setTarget(lowCutHz);
   highCutHz_.setTarget(highCutHz);
-  if (!hasCoefficients_) {
-    coefficients_ = designCoefficients();
-    hasCoefficients_ = true;
+  if (!hasDesign_) {
+    designFilters();
   }
-  if (!lowCutHz_.isRamping() && !highCutHz_.isRamping()) {
-    filterBlock<false>(block, Coefficients{});
-    return;
+  if (isMoving()) {
+    filterMovingBlock(block);
+  } else {
+    filterSettledBlock(block);
   }
+}
+
+void CutFilters::designFilters() {
+  lowCut_ = StateVariableFilter(
+      StateVariableFilter::computeIntegratorGain(lowCutHz_.getValue(), sampleRate_));
+  highCut_ = StateVariableFilter(
+      StateVariableFilter::computeIntegratorGain(highCutHz_.getValue(), sampleRate_));
+  if (!isMoving()) {
+    inputResponse_ = measureResponse(Float4x4{}, kIdentityMatrix);
+    stateResponse_ = measureResponse(kIdentityMatrix, Float4x4{});
+  }
+  hasDesign_ = true;
+}
+
+/// Runs four frames of four experiments, one per lane.
+CutFilters::Response CutFilters::measureResponse(Float4x4 states, Float4x4 frames) const {
+  for (Float4& frame : frames) {
+    frame = filterInSeries(lowCut_, highCut_, frame, states);
+  }
+  return {.outputFrames = transposeMatrix(frames), .nextStates = transposeMatrix(states)};
+}
+
+void CutFilters::filterMovingBlock(StereoBlock& block) {
+  const float lowCutStart = lowCut_.getIntegratorGain();
+  const float highCutStart = highCut_.getIntegratorGain();
   lowCutHz_.advanceBlock();
   highCutHz_.advanceBlock();
-  const Coefficients target = designCoefficients();
-  Coefficients change = target;
-  change.addScaled(coefficients_, -1.0F);
-  filterBlock<true>(block, change);
-  coefficients_ = target;
-}
+  designFilters();
+  const Ramp lowCutGain = Ramp::createBetween(lowCutStart, lowCut_.getIntegratorGain());
+  const Ramp highCutGain = Ramp::createBetween(highCutStart, highCut_.getIntegratorGain());
 
-CutFilters::Coefficients CutFilters::designCoefficients() const {
-  const Float4 gain = combineLanes(computeIntegratorGain(lowCutHz_.getValue(), sampleRate_),
-                                   computeIntegratorGain(highCutHz_.getValue(), sampleRate_));
-  const Float4 highPassGain = 1.0F / (1.0F + gain * (gain + kInverseQ));
-  const Float4 bandPassGain = gain * highPassGain;
-  const Float4 lowPassGain = gain * bandPassGain;
-  return {.bandToBand = 2.0F * highPassGain - 1.0F,
-          .errorToBand = 2.0F * bandPassGain,
-          .errorToLow = 2.0F * lowPassGain,
-          .errorToOutput = combineLanes(highPassGain, lowPassGain),
-          .bandToOutput = combineLanes(-(gain + kInverseQ) * highPassGain, bandPassGain)};
-}
-
-/// If `kIsRamping`, the coefficients move by `change` during the block.
-template <bool kIsRamping>
-void CutFilters::filterBlock(StereoBlock& block, const Coefficients& change) {
-  Coefficients gains = coefficients_;
-  Float4 band = band_;
-  Float4 low = low_;
-  Float4x4 outputs = outputs_;
-  for (int frameIndex = 0; frameIndex < kBlockFrameCount; frameIndex += kLaneCount) {
-    Float4x4 frames =
-        transposeMatrix({loadFloat4(&block.left[frameIndex]), loadFloat4(&block.right[frameIndex]),
-                         outputs[0], outputs[1]});
-    for (Float4& frame : frames) {
-      const Float4 error = frame - low;
-      frame = gains.errorToOutput * error + (gains.bandToOutput * band + kLowToOutput * low);
-      low = gains.errorToLow * error + (gains.errorToBand * band + low);
-      band = gains.errorToBand * error + gains.bandToBand * band;
-      if constexpr (kIsRamping) {
-        gains.addScaled(change, 1.0F / kBlockFrameCount);
-      }
-    }
-    outputs = transposeMatrix(frames);
-    storeFloat4(&block.left[frameIndex], outputs[2]);
-    storeFloat4(&block.right[frameIndex], outputs[3]);
+  Float4x4 states = transposeMatrix({leftStates_, rightStates_});
+  for (int frameIndex = 0; frameIndex < kBlockFrameCount; ++frameIndex) {
+    const Float4 output =
+        filterInSeries(StateVariableFilter(lowCutGain.getValue(frameIndex)),
+                       StateVariableFilter(highCutGain.getValue(frameIndex)),
+                       Float4{block.left[frameIndex], block.right[frameIndex]}, states);
+    block.left[frameIndex] = output[0];
+    block.right[frameIndex] = output[1];
   }
-  band_ = band;
-  low_ = low;
-  outputs_ = outputs;
+  states = transposeMatrix(states);
+  leftStates_ = states[0];
+  rightStates_ = states[1];
+}
+
+inline void CutFilters::filterFourFrames(float* frames, Float4& states) const {
+  const Float4 input = loadFloat4(frames);
+  const Float4 output = multiplyByMatrix(input, inputResponse_.outputFrames) +
+                        multiplyByMatrix(states, stateResponse_.outputFrames);
+  states = multiplyByMatrix(input, inputResponse_.nextStates) +
+           multiplyByMatrix(states, stateResponse_.nextStates);
+  storeFloat4(frames, output);
+}
+
+void CutFilters::filterSettledBlock(StereoBlock& block) {
+  Float4 leftStates = leftStates_;
+  Float4 rightStates = rightStates_;
+  for (int frameIndex = 0; frameIndex < kBlockFrameCount; frameIndex += kLaneCount) {
+    filterFourFrames(&block.left[frameIndex], leftStates);
+    filterFourFrames(&block.right[frameIndex], rightStates);
+  }
+  leftStates_ = leftStates;
+  rightStates_ = rightStates;
 }
 
 }  // namespace braidlight

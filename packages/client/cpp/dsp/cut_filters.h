@@ -1,53 +1,48 @@
 #pragma once
 
-#include <array>
-
 #include "dsp/audio_block.h"
 #include "dsp/simd.h"
 #include "dsp/smoothed_value.h"
+#include "dsp/state_variable_filter.h"
 
 namespace braidlight {
 
-/// The low cut and the high cut: 12 dB per octave Butterworth state-variable filters, which stay
-/// stable however fast their cutoffs move. Render thread only.
+/// The low cut and the high cut in series, each 12 dB per octave. Render thread only.
 ///
-/// Both filters of both channels run in one vector. Lanes 0 and 1 are the low cut; lanes 2 and 3
-/// are the high cut, which takes the low cut's previous four frames.
+/// While a cutoff moves, the filters run frame by frame. Otherwise they are one linear system with
+/// four states, and matrices advance it four frames at a time, which is twice as fast.
 class CutFilters {
  public:
-  static constexpr int kLatencyFrameCount = kLaneCount;
-
   explicit CutFilters(double sampleRate);
 
   void reset();
   void process(StereoBlock& block, float lowCutHz, float highCutHz);
 
  private:
-  /// Each is named for its source and its destination. `error` is the input minus the `low` state.
-  struct Coefficients {
-    Float4 bandToBand;
-    /// Also the gain from `band` to `low`.
-    Float4 errorToBand;
-    Float4 errorToLow;
-    Float4 errorToOutput;
-    Float4 bandToOutput;
-
-    void addScaled(const Coefficients& other, float scale);
+  /// The effect of four values, each in one row, on the next four frames.
+  struct Response {
+    Float4x4 outputFrames;
+    Float4x4 nextStates;
   };
 
-  [[nodiscard]] Coefficients designCoefficients() const;
-  template <bool kIsRamping>
-  void filterBlock(StereoBlock& block, const Coefficients& change);
+  [[nodiscard]] bool isMoving() const { return lowCutHz_.isRamping() || highCutHz_.isRamping(); }
+  void designFilters();
+  [[nodiscard]] Response measureResponse(Float4x4 states, Float4x4 frames) const;
+  void filterMovingBlock(StereoBlock& block);
+  void filterSettledBlock(StereoBlock& block);
+  void filterFourFrames(float* frames, Float4& states) const;
 
   float sampleRate_;
   SmoothedValue lowCutHz_;
   SmoothedValue highCutHz_;
-  bool hasCoefficients_ = false;
-  Coefficients coefficients_{};
-  Float4 band_{};
-  Float4 low_{};
-  /// The last four output frames of each lane.
-  Float4x4 outputs_{};
+  bool hasDesign_ = false;
+  StateVariableFilter lowCut_;
+  StateVariableFilter highCut_;
+  Response inputResponse_{};
+  Response stateResponse_{};
+  /// The band and low states of the low cut, then those of the high cut.
+  Float4 leftStates_{};
+  Float4 rightStates_{};
 };
 
 }  // namespace braidlight

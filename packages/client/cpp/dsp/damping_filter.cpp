@@ -17,11 +17,24 @@ constexpr double kShelfHz = 800.0;
 /// The shelf's depth at Damping 1, as a share of the line's loss in dB at `kMidHz`.
 constexpr float kShelfLossShare = 0.62F;
 /// The low-pass's loss at `kMidHz` and Damping 1, as a share of the same loss.
-constexpr float kLowPassLossShare = 0.085F;
+constexpr float kLowPassLossShare = 0.115F;
 
 /// Returns the power gain of 1 - root * z^-1, relative to its gain at 0 Hz.
 float computeRootPowerGain(float root, float frequencyTerm) {
   return 1.0F + frequencyTerm * root / ((1.0F - root) * (1.0F - root));
+}
+
+/// Returns four frames of four lines, one frame per vector.
+inline Float4x4 loadFrames(const float* const* lines, int frameIndex) {
+  return transposeMatrix({loadFloat4(lines[0] + frameIndex), loadFloat4(lines[1] + frameIndex),
+                          loadFloat4(lines[2] + frameIndex), loadFloat4(lines[3] + frameIndex)});
+}
+
+inline void storeFrames(const Float4x4& frames, MonoBlock* lines, int frameIndex) {
+  const Float4x4 rows = transposeMatrix(frames);
+  for (int laneIndex = 0; laneIndex < kLaneCount; ++laneIndex) {
+    storeFloat4(&lines[laneIndex][frameIndex], rows[laneIndex]);
+  }
 }
 
 }  // namespace
@@ -122,32 +135,27 @@ void DampingFilter::filterBlock(const LineSpans& input, LineBlocks& output) {
   const float shelfPole = shelfPole_;
   std::array<LineGroup, kGroupCount> groups = groups_;
   for (int frameIndex = 0; frameIndex < kBlockFrameCount; frameIndex += kLaneCount) {
-#pragma GCC unroll 2
-    for (int groupIndex = 0; groupIndex < kGroupCount; ++groupIndex) {
+    std::array<Float4x4, kGroupCount> frames = {loadFrames(&spans[0], frameIndex),
+                                                loadFrames(&spans[kLaneCount], frameIndex)};
+    // Alternating between the groups lets one compute while the other waits for its last result.
+#pragma GCC unroll 8
+    for (int stepIndex = 0; stepIndex < kLaneCount * kGroupCount; ++stepIndex) {
+      const int groupIndex = stepIndex % kGroupCount;
       LineGroup& group = groups[groupIndex];
       Coefficients& coefficients = group.coefficients;
-      const int firstLineIndex = groupIndex * kLaneCount;
-      Float4x4 lines;
-      for (int laneIndex = 0; laneIndex < kLaneCount; ++laneIndex) {
-        lines[laneIndex] = loadFloat4(spans[firstLineIndex + laneIndex] + frameIndex);
-      }
-      Float4x4 frames = transposeMatrix(lines);
-      for (Float4& frame : frames) {
-        group.bass = frame + shelfPole * group.bass;
-        const Float4 shelved = coefficients.inputGain * frame + coefficients.bassGain * group.bass;
-        group.output = shelved + coefficients.pole * group.output;
-        frame = group.output;
-        if constexpr (kIsRamping) {
-          coefficients.inputGain += stepsPerFrame_[groupIndex].inputGain;
-          coefficients.bassGain += stepsPerFrame_[groupIndex].bassGain;
-          coefficients.pole += stepsPerFrame_[groupIndex].pole;
-        }
-      }
-      lines = transposeMatrix(frames);
-      for (int laneIndex = 0; laneIndex < kLaneCount; ++laneIndex) {
-        storeFloat4(&output[firstLineIndex + laneIndex][frameIndex], lines[laneIndex]);
+      Float4& frame = frames[groupIndex][stepIndex / kGroupCount];
+      group.bass = frame + shelfPole * group.bass;
+      const Float4 shelved = coefficients.inputGain * frame + coefficients.bassGain * group.bass;
+      group.output = shelved + coefficients.pole * group.output;
+      frame = group.output;
+      if constexpr (kIsRamping) {
+        coefficients.inputGain += stepsPerFrame_[groupIndex].inputGain;
+        coefficients.bassGain += stepsPerFrame_[groupIndex].bassGain;
+        coefficients.pole += stepsPerFrame_[groupIndex].pole;
       }
     }
+    storeFrames(frames[0], &output[0], frameIndex);
+    storeFrames(frames[1], &output[kLaneCount], frameIndex);
   }
   groups_ = groups;
 }

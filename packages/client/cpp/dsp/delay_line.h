@@ -39,7 +39,8 @@ class MultichannelDelayLine {
   /// after it is written, that is `read(d + kBlockFrameCount)`. Do not index before the span.
   [[nodiscard]] const float* read(int ageSampleCount, int channelIndex = 0) const {
     const int index = writeIndex_ - std::min(ageSampleCount, validSampleCount_);
-    const int ringIndex = index < 0 ? index + ringSampleCount_ : index;
+    // The sign mask wraps a negative index with no branch to mispredict.
+    const int ringIndex = index + (ringSampleCount_ & (index >> 31));
     return samples_.data() + channelIndex * channelStride_ + ringIndex;
   }
 
@@ -58,7 +59,7 @@ class MultichannelDelayLine {
     if (writeIndex_ < mirrorSampleCount_) {
       for (int channelIndex = 0; channelIndex < kChannelCount; ++channelIndex) {
         float* block = getWriteBlock(channelIndex);
-        std::copy_n(block, kBlockFrameCount, block + ringSampleCount_);
+        std::memcpy(block + ringSampleCount_, block, sizeof(MonoBlock));
       }
     }
     writeIndex_ += kBlockFrameCount;

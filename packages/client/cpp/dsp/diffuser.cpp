@@ -2,6 +2,8 @@
 
 #include <algorithm>
 
+#include "dsp/simd.h"
+
 namespace braidlight {
 namespace {
 
@@ -9,77 +11,97 @@ namespace {
 /// so the timing is the same at every sample rate from there up.
 constexpr double kOnsetSec = 0.006;
 
-// Each layout has one tap at a random point in each eighth of its span, with a random line and
-// polarity. The longest span equals the spacing of the network's output taps, so their bursts join.
-constexpr TapLayout kInputLayout = {{
-    {kLeftChannel, 0.00F, 1.0F},
-    {kRightChannel, 1.86F, 1.0F},
-    {kRightChannel, 2.35F, 1.0F},
-    {kLeftChannel, 4.61F, 1.0F},
-    {kRightChannel, 5.28F, -1.0F},
-    {kLeftChannel, 6.78F, -1.0F},
-    {kLeftChannel, 8.60F, -1.0F},
-    {kRightChannel, 9.51F, 1.0F},
+constexpr int kStageCount = 4;
+/// Each stage doubles the amplitude, since it leaves out its matrix's factor of 1/2.
+constexpr float kStageCompensationGain = 1.0F / (1 << kStageCount);
+
+// Each stage has one delay at a random point in each quarter of its span, in random order.
+constexpr std::array<std::array<double, Diffuser::kSignalCount>, kStageCount> kStageDelaysMs = {{
+    {2.09, 1.07, 0.00, 0.84},
+    {2.22, 0.00, 2.95, 0.83},
+    {6.33, 1.87, 0.00, 4.95},
+    {0.00, 7.08, 12.29, 3.15},
 }};
-constexpr TapLayout kFirstLayout = {{
-    {5, 0.00F, 1.0F},
-    {6, 0.51F, 1.0F},
-    {7, 0.74F, -1.0F},
-    {4, 1.16F, -1.0F},
-    {0, 1.44F, -1.0F},
-    {1, 1.90F, 1.0F},
-    {3, 2.21F, 1.0F},
-    {2, 2.60F, 1.0F},
+
+// One tap at a random point in each eighth of the span, with a random polarity. The span equals the
+// spacing of the network's output taps, so their bursts join into an even envelope.
+constexpr TapLayout kBurstLayout = {{
+    {3, 0.00F, -1.0F},
+    {0, 10.82F, -1.0F},
+    {1, 18.45F, 1.0F},
+    {2, 24.74F, 1.0F},
+    {0, 31.35F, 1.0F},
+    {3, 37.46F, -1.0F},
+    {2, 44.49F, 1.0F},
+    {1, 57.26F, 1.0F},
 }};
-constexpr TapLayout kSecondLayout = {{
-    {4, 0.00F, -1.0F},
-    {6, 0.51F, -1.0F},
-    {0, 1.56F, 1.0F},
-    {1, 2.41F, 1.0F},
-    {5, 3.06F, -1.0F},
-    {7, 3.99F, 1.0F},
-    {2, 4.21F, 1.0F},
-    {3, 5.26F, 1.0F},
-}};
-constexpr TapLayout kThirdLayout = {{
-    {3, 0.00F, 1.0F},
-    {7, 1.74F, -1.0F},
-    {5, 6.93F, 1.0F},
-    {6, 9.94F, 1.0F},
-    {1, 13.59F, -1.0F},
-    {0, 15.36F, -1.0F},
-    {4, 20.38F, 1.0F},
-    {2, 22.11F, 1.0F},
-}};
+
+using StageAges = std::array<int, Diffuser::kSignalCount>;
+
+StageAges computeStageAges(int stageIndex, double sampleRate) {
+  StageAges ages{};
+  for (int signalIndex = 0; signalIndex < Diffuser::kSignalCount; ++signalIndex) {
+    const double delaySec = kStageDelaysMs[stageIndex][signalIndex] / 1000.0;
+    ages[signalIndex] = convertToSampleCount(delaySec, sampleRate) + kBlockFrameCount;
+  }
+  return ages;
+}
+
+int findOldestAge(const StageAges& ages) { return *std::max_element(ages.begin(), ages.end()); }
 
 }  // namespace
 
-Diffuser::Stage::Stage(double sampleRate, const TapLayout& layout)
-    : taps(sampleRate, layout, 1.0F), lines(taps.getMaxAgeSampleCount()) {}
-
 Diffuser::Diffuser(double sampleRate, int latencyFrameCount)
-    : inputTaps_(sampleRate, kInputLayout, 1.0F,
-                 std::max(convertToSampleCount(kOnsetSec, sampleRate) - latencyFrameCount, 0)),
-      stages_{Stage(sampleRate, kFirstLayout), Stage(sampleRate, kSecondLayout),
-              Stage(sampleRate, kThirdLayout)} {}
+    : outputTaps_(sampleRate, kBurstLayout, kStageCompensationGain) {
+  for (int stageIndex = 0; stageIndex < kStageCount; ++stageIndex) {
+    const int outputAge = stageIndex + 1 < kStageCount
+                              ? findOldestAge(computeStageAges(stageIndex + 1, sampleRate))
+                              : outputTaps_.getMaxAgeSampleCount();
+    stages_.push_back(
+        {computeStageAges(stageIndex, sampleRate), MultichannelDelayLine<kSignalCount>(outputAge)});
+  }
+  for (int& age : stages_.front().inputAges) {
+    age += std::max(convertToSampleCount(kOnsetSec, sampleRate) - latencyFrameCount, 0);
+  }
+}
+
+int Diffuser::getMaxAgeSampleCount() const { return findOldestAge(stages_.front().inputAges); }
 
 void Diffuser::reset() {
-  inputTaps_.reset();
+  outputTaps_.reset();
   for (Stage& stage : stages_) {
-    stage.taps.reset();
-    stage.lines.reset();
+    stage.output.reset();
   }
 }
 
 WeightedSpans Diffuser::process(const StereoDelayLine& history, const Room& room) {
-  inputTaps_.setRoom(room);
-  WeightedSpans signals = inputTaps_.read(history);
-  for (Stage& stage : stages_) {
-    writeHadamardMix(signals, stage.lines);
-    stage.taps.setRoom(room);
-    signals = stage.taps.read(stage.lines);
+  stages_.front().process(history);
+  for (int stageIndex = 1; stageIndex < kStageCount; ++stageIndex) {
+    stages_[stageIndex].process(stages_[stageIndex - 1].output);
   }
-  return signals;
+  outputTaps_.setRoom(room);
+  return outputTaps_.read(stages_.back().output);
+}
+
+template <int kChannelCount>
+void Diffuser::Stage::process(const MultichannelDelayLine<kChannelCount>& input) {
+  std::array<const float*, kSignalCount> inputs{};
+  std::array<float*, kSignalCount> outputs{};
+  for (int signalIndex = 0; signalIndex < kSignalCount; ++signalIndex) {
+    inputs[signalIndex] = input.read(inputAges[signalIndex], signalIndex % kChannelCount);
+    outputs[signalIndex] = output.getWriteBlock(signalIndex);
+  }
+  for (int frameIndex = 0; frameIndex < kBlockFrameCount; frameIndex += kLaneCount) {
+    std::array<Float4, kSignalCount> signals;
+    for (int signalIndex = 0; signalIndex < kSignalCount; ++signalIndex) {
+      signals[signalIndex] = loadFloat4(inputs[signalIndex] + frameIndex);
+    }
+    signals = applyButterflies(applyButterflies(signals));
+    for (int signalIndex = 0; signalIndex < kSignalCount; ++signalIndex) {
+      storeFloat4(outputs[signalIndex] + frameIndex, signals[signalIndex]);
+    }
+  }
+  output.commitBlock();
 }
 
 }  // namespace braidlight

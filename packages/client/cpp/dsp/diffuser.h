@@ -1,6 +1,7 @@
 #pragma once
 
 #include <array>
+#include <vector>
 
 #include "dsp/delay_line.h"
 #include "dsp/line_mixing.h"
@@ -9,33 +10,38 @@
 
 namespace braidlight {
 
-/// Spreads each input sample into a burst of echoes on eight signals, by alternating unequal delays
-/// with Hadamard mixes. Both are lossless, so the eight signals together have a flat spectrum.
+/// Spreads each input sample into a burst of echoes, by alternating unequal delays with Hadamard
+/// mixes. Both are lossless, so the output signals together have a flat spectrum. Four short stages
+/// of four signals build the density; eight taps that follow Size then set the burst's length.
 /// Construct it off the render thread; every other method is for the render thread.
 class Diffuser {
  public:
+  static constexpr int kSignalCount = 4;
+
   /// The input is read `latencyFrameCount` early.
   Diffuser(double sampleRate, int latencyFrameCount);
 
   /// Returns the oldest age that `process` reads from `history`.
-  [[nodiscard]] int getMaxAgeSampleCount() const { return inputTaps_.getMaxAgeSampleCount(); }
+  [[nodiscard]] int getMaxAgeSampleCount() const;
 
   void reset();
 
-  /// Diffuses the block last written to `history`. The result includes `kHadamardGain` for the mix
-  /// that follows, and is valid until the next call.
+  /// Diffuses the block last written to `history`. The result is scaled for the eight-point
+  /// Hadamard mix that follows, and is valid until the next call.
   WeightedSpans process(const StereoDelayLine& history, const Room& room);
 
  private:
   struct Stage {
-    Stage(double sampleRate, const TapLayout& layout);
+    /// Where the stage reads each signal of the one before it.
+    std::array<int, kSignalCount> inputAges;
+    MultichannelDelayLine<kSignalCount> output;
 
-    TapBank taps;
-    DelayLineBank lines;
+    template <int kChannelCount>
+    void process(const MultichannelDelayLine<kChannelCount>& input);
   };
 
-  TapBank inputTaps_;
-  std::array<Stage, 3> stages_;
+  TapBank outputTaps_;
+  std::vector<Stage> stages_;
 };
 
 }  // namespace braidlight

@@ -7,25 +7,24 @@
 
 namespace braidlight {
 
-/// Eight discrete echoes per channel, at the measured hall's times and relative levels. Each
-/// channel reflects its own input, which keeps a source's position. Construct it off the render
-/// thread; every other method is for the render thread.
+/// Eight discrete echoes at the measured hall's times and relative levels, four from each side.
+/// Each side reflects its own input channel, which keeps a source's position. Construct it off the
+/// render thread; every other method is for the render thread.
 class EarlyReflections {
  public:
   /// Every reflection is read `latencyFrameCount` early.
   EarlyReflections(double sampleRate, int latencyFrameCount);
 
   /// Returns the oldest age that `process` reads from `history`.
-  [[nodiscard]] int getMaxAgeSampleCount() const;
+  [[nodiscard]] int getMaxAgeSampleCount() const { return taps_.getMaxAgeSampleCount(); }
 
-  void reset();
+  void reset() { taps_.reset(); }
 
-  /// Adds the reflections for the block last written to `history` to `output`.
+  /// Writes the reflections of the block last written to `history`.
   void process(const StereoDelayLine& history, const Room& room, StereoBlock& output);
 
  private:
-  TapBank leftTaps_;
-  TapBank rightTaps_;
+  TapBank taps_;
 };
 
 }  // namespace braidlight

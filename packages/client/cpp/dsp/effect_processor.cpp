@@ -87,10 +87,12 @@ void EffectProcessor::writeOutput(const MonoBlock& dry, const MonoBlock& wet, fl
   }
   const Ramp dryGain = dryGain_;
   const Ramp wetGain = wetGain_;
+  const bool areGainsSettled = areGainsSettled_;
   for (int outputIndex = 0; outputIndex < frameCount; ++outputIndex) {
     const int index = frameIndex_ + outputIndex;
+    const int rampIndex = areGainsSettled ? 0 : index;
     output[outputIndex] =
-        dryGain.getValue(index) * dry[index] + wetGain.getValue(index) * wet[index];
+        dryGain.getValue(rampIndex) * dry[index] + wetGain.getValue(rampIndex) * wet[index];
   }
 }
 

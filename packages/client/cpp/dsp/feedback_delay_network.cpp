@@ -10,28 +10,18 @@ namespace {
 constexpr double kResizeCrossfadeSec = 0.01;
 constexpr double kResizeIntervalSec = 0.03;
 
-// Each channel taps every line once, about 27 ms apart, so the tail starts before the first
-// feedback arrives. A weight squared is the share of lines that are longer than the tap's delay:
-// the first pass then fades exactly as the feedback builds up, and the envelope has no step.
-constexpr TapLayout kLeftOutputLayout = {{
-    {3, 0.00F, 1.0F},
-    {5, 28.22F, 1.0F},
-    {1, 55.85F, 1.0F},
-    {0, 79.60F, -1.0F},
-    {6, 107.93F, -0.87F},
-    {7, 136.58F, 0.79F},
-    {2, 161.69F, -0.61F},
-    {4, 189.36F, -0.50F},
-}};
-constexpr TapLayout kRightOutputLayout = {{
-    {0, 0.00F, 1.0F},
-    {6, 27.62F, 1.0F},
-    {4, 53.72F, -1.0F},
-    {7, 82.47F, -1.0F},
-    {2, 108.53F, 0.87F},
-    {3, 136.24F, -0.79F},
-    {5, 161.37F, -0.61F},
-    {1, 189.17F, 0.50F},
+/// Every line is tapped once, in pairs about 60 ms apart, so the tail starts before the first
+/// feedback arrives. A weight squared is the mean share of lines that are longer than the pair's
+/// interval: the first pass then fades as the feedback builds up, and the envelope stays even.
+constexpr TapLayout kOutputLayout = {{
+    {6, 0.00F, 1.0F},
+    {3, 1.58F, 1.0F},
+    {2, 64.56F, -1.0F},
+    {0, 62.00F, 1.0F},
+    {5, 124.00F, -0.89F},
+    {4, 126.78F, -0.89F},
+    {1, 189.21F, -0.67F},
+    {7, 186.00F, 0.67F},
 }};
 
 int computeLongestLength(double sampleRate) {
@@ -45,8 +35,7 @@ FeedbackDelayNetwork::FeedbackDelayNetwork(double sampleRate)
     : sampleRate_(sampleRate),
       modulator_(sampleRate),
       dampingFilter_(sampleRate),
-      leftTaps_(sampleRate, kLeftOutputLayout, 1.0F),
-      rightTaps_(sampleRate, kRightOutputLayout, 1.0F),
+      outputTaps_(sampleRate, kOutputLayout, 1.0F),
       lines_(computeLongestLength(sampleRate) + modulator_.getMaxOffsetSampleCount(),
              DelayModulator::kReadSampleCount),
       resizeCrossfade_(sampleRate, kResizeCrossfadeSec) {}
@@ -54,8 +43,7 @@ FeedbackDelayNetwork::FeedbackDelayNetwork(double sampleRate)
 void FeedbackDelayNetwork::reset() {
   modulator_.reset();
   dampingFilter_.reset();
-  leftTaps_.reset();
-  rightTaps_.reset();
+  outputTaps_.reset();
   lines_.reset();
   resizeCrossfade_.stop();
   hasLengths_ = false;
@@ -68,8 +56,7 @@ void FeedbackDelayNetwork::process(const WeightedSpans& input, const EffectParam
                                    StereoBlock& output) {
   if (!parameters.isFrozen || !hasLengths_) {
     updateLengths(parameters.baseSize);
-    leftTaps_.setRoom({parameters.size, parameters.decaySec});
-    rightTaps_.setRoom({parameters.size, parameters.decaySec});
+    outputTaps_.setRoom({parameters.size, parameters.decaySec});
   }
   modulator_.advanceBlock(parameters.isFrozen);
 
@@ -79,8 +66,7 @@ void FeedbackDelayNetwork::process(const WeightedSpans& input, const EffectParam
                          feedback);
   writeHadamardMix(input, feedback, lines_);
 
-  addWeightedSum(leftTaps_.read(lines_), output.left);
-  addWeightedSum(rightTaps_.read(lines_), output.right);
+  mixToStereo(output, outputTaps_.read(lines_), 1.0F, output);
 }
 
 void FeedbackDelayNetwork::updateLengths(float size) {

@@ -30,8 +30,7 @@ class FeedbackDelayNetwork {
   double sampleRate_;
   DelayModulator modulator_;
   DampingFilter dampingFilter_;
-  TapBank leftTaps_;
-  TapBank rightTaps_;
+  TapBank outputTaps_;
   DelayLineBank lines_;
 
   bool hasLengths_ = false;

@@ -33,15 +33,15 @@ void Limiter::reset() {
   blocksUntilRelease_ = 0;
 }
 
-void Limiter::process(const StereoBlock& input, StereoBlock& output) {
-  // Both ends of the ramp are low enough for the delayed block, so every gain between them is.
-  const float inputPeak = measurePeak(input);
-  const float nextGain = computeNextGain(std::max(inputPeak, delayedPeak_));
-  output = delayedBlock_;
-  applyGain(output, Ramp::createBetween(gain_, nextGain));
-  outputPeak_ = delayedPeak_ * std::max(gain_, nextGain);
+void Limiter::process(StereoBlock& block) {
+  const float inputPeak = measurePeak(block);
+  block.left.swap(delayedBlock_.left);
+  block.right.swap(delayedBlock_.right);
 
-  delayedBlock_ = input;
+  // Both ends of the ramp are low enough for the delayed block, so every gain between them is.
+  const float nextGain = computeNextGain(std::max(inputPeak, delayedPeak_));
+  applyGain(block, Ramp::createBetween(gain_, nextGain));
+  outputPeak_ = delayedPeak_ * std::max(gain_, nextGain);
   delayedPeak_ = inputPeak;
   gain_ = nextGain;
 }

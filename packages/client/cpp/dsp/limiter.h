@@ -13,7 +13,7 @@ class Limiter {
   explicit Limiter(double sampleRate);
 
   void reset();
-  void process(const StereoBlock& input, StereoBlock& output);
+  void process(StereoBlock& block);
 
   /// Returns the peak magnitude of the latest output block.
   [[nodiscard]] float getOutputPeak() const { return outputPeak_; }

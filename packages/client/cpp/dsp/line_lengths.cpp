@@ -5,10 +5,10 @@
 namespace braidlight {
 namespace {
 
-/// Lengths at `kHallSize`, in a roughly geometric series. Their sum, 1.3 s, is the number of
+/// Lengths at `kHallSize`, in a roughly geometric series. Their sum, 1.5 s, is the number of
 /// resonances per hertz. Every second length is among the first four, which are modulated.
-constexpr std::array<float, kLineCount> kLengthsMs = {101.3F, 137.9F, 183.1F, 251.3F,
-                                                      86.9F,  118.7F, 160.3F, 216.7F};
+constexpr std::array<float, kLineCount> kLengthsMs = {118.3F, 160.9F, 214.1F, 291.7F,
+                                                      101.3F, 138.7F, 187.3F, 252.1F};
 
 bool isOddNumberPrime(int oddNumber) {
   for (int divisor = 3; divisor * divisor <= oddNumber; divisor += 2) {

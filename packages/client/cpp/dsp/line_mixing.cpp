@@ -16,12 +16,6 @@ inline LineVectors loadWeighted(const WeightedSpans& input, int frameIndex) {
   return lines;
 }
 
-/// Three of these in series are the eight-point Hadamard transform.
-inline LineVectors applyButterflies(const LineVectors& lines) {
-  return {lines[0] + lines[1], lines[2] + lines[3], lines[4] + lines[5], lines[6] + lines[7],
-          lines[0] - lines[1], lines[2] - lines[3], lines[4] - lines[5], lines[6] - lines[7]};
-}
-
 template <typename LoadFunction>
 void writeTransform(LoadFunction loadInput, DelayLineBank& lines) {
   std::array<float*, kLineCount> outputs{};
@@ -42,14 +36,17 @@ void writeTransform(LoadFunction loadInput, DelayLineBank& lines) {
 
 // Each function copies `input`: no store can alias the copy, so it stays in registers.
 
-void addWeightedSum(const WeightedSpans& input, MonoBlock& output) {
+void mixToStereo(const StereoBlock& base, const WeightedSpans& input, float crossGain,
+                 StereoBlock& output) {
   const WeightedSpans inputCopy = input;
   for (int frameIndex = 0; frameIndex < kBlockFrameCount; frameIndex += kLaneCount) {
-    Float4 sum = loadFloat4(&output[frameIndex]);
-    for (const Float4 line : loadWeighted(inputCopy, frameIndex)) {
-      sum += line;
-    }
-    storeFloat4(&output[frameIndex], sum);
+    const LineVectors lines = loadWeighted(inputCopy, frameIndex);
+    const Float4 left = (lines[0] + lines[2]) + (lines[4] + lines[6]);
+    const Float4 right = (lines[1] + lines[3]) + (lines[5] + lines[7]);
+    const Float4 baseLeft = loadFloat4(&base.left[frameIndex]);
+    const Float4 baseRight = loadFloat4(&base.right[frameIndex]);
+    storeFloat4(&output.left[frameIndex], baseLeft + left + crossGain * right);
+    storeFloat4(&output.right[frameIndex], baseRight + right - crossGain * left);
   }
 }
 

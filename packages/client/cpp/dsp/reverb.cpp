@@ -53,7 +53,6 @@ void Reverb::process(const StereoBlock& source, const EffectParameters& paramete
   history_.commitBlock();
 
   const Room room{parameters.size, parameters.decaySec};
-  output = {};
   earlyReflections_.process(history_, room, output);
   network_.process(diffuser_.process(history_, room), parameters, output);
 }

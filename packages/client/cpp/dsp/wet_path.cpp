@@ -28,8 +28,7 @@ void removeOverloads(MonoBlock& block) {
 WetPath::WetPath(double sampleRate, int fifoFrameCount)
     : preDelay_(sampleRate),
       ghostLayer_(sampleRate),
-      reverb_(sampleRate,
-              fifoFrameCount + CutFilters::kLatencyFrameCount + Limiter::kLatencyFrameCount),
+      reverb_(sampleRate, fifoFrameCount + Limiter::kLatencyFrameCount),
       granularStage_(sampleRate),
       cutFilters_(sampleRate),
       limiter_(sampleRate),
@@ -86,11 +85,11 @@ void WetPath::processStages(StereoBlock& source, const EffectParameters& paramet
   sourceGain_.setTarget(parameters.isFrozen ? 0.0F : 1.0F);
   applyGain(source, sourceGain_.advanceBlock());
 
-  StereoBlock wet;
-  reverb_.process(source, parameters, wet);
-  granularStage_.process(source, wet, parameters.grainAmount, parameters.touchX, parameters.touchY);
-  cutFilters_.process(wet, parameters.lowCutHz, parameters.highCutHz);
-  limiter_.process(wet, output);
+  reverb_.process(source, parameters, output);
+  granularStage_.process(source, output, parameters.grainAmount, parameters.touchX,
+                         parameters.touchY);
+  cutFilters_.process(output, parameters.lowCutHz, parameters.highCutHz);
+  limiter_.process(output);
 }
 
 void WetPath::enterIdle() {
