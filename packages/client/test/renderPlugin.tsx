@@ -12,6 +12,13 @@ export const SHEET_SLIDE_MS = 300;
 
 const PHONE_SIZE = { width: 390, height: 600 };
 
+/** Every parameter is at its default, whatever the first factory preset holds. */
+export function createUntitledInstance() {
+  const instance = createPluginInstance();
+  instance.restoreState({ formatVersion: 1 });
+  return instance;
+}
+
 /** Gives every rendered plugin view its size, as the host does. */
 export async function layOutPlugin(size = PHONE_SIZE) {
   const views = screen.getAllByTestId('plugin-view', {
