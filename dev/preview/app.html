@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Braidlight</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/surfaces/surface.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <script src="/canvaskit.js"></script>
+    <script type="module" src="/surfaces/appMain.tsx"></script>
+  </body>
+</html>
