@@ -13,10 +13,10 @@ namespace braidlight {
 /// The start of each ring is mirrored past its end, so no read wraps. Construct it off the render
 /// thread; every other method is for the render thread.
 template <int kChannelCount>
-class MultichannelDelayLine {
+class DelayLine {
  public:
   /// `read` accepts ages up to `maxAgeSampleCount` and spans up to `maxReadSampleCount`.
-  explicit MultichannelDelayLine(int maxAgeSampleCount, int maxReadSampleCount = kBlockFrameCount)
+  explicit DelayLine(int maxAgeSampleCount, int maxReadSampleCount = kBlockFrameCount)
       : mirrorSampleCount_(roundUpToBlock(maxReadSampleCount)),
         ringSampleCount_(roundUpToBlock(maxAgeSampleCount) + mirrorSampleCount_),
         channelStride_(ringSampleCount_ + mirrorSampleCount_),
@@ -37,21 +37,15 @@ class MultichannelDelayLine {
   /// Returns the span that starts `ageSampleCount` samples before the write position, oldest sample
   /// first. Before a block is written, `read(d)` is that block delayed by `d` (at least one block);
   /// after it is written, that is `read(d + kBlockFrameCount)`. Do not index before the span.
-  [[nodiscard]] const float* read(int ageSampleCount, int channelIndex = 0) const {
+  [[nodiscard]] const float* read(int ageSampleCount, int channelIndex) const {
     const int index = writeIndex_ - std::min(ageSampleCount, validSampleCount_);
     // The sign mask wraps a negative index with no branch to mispredict.
     const int ringIndex = index + (ringSampleCount_ & (index >> 31));
     return samples_.data() + channelIndex * channelStride_ + ringIndex;
   }
 
-  void write(const MonoBlock& block) {
-    static_assert(kChannelCount == 1, "Fill each channel through getWriteBlock");
-    std::memcpy(getWriteBlock(), block.data(), sizeof(block));
-    commitBlock();
-  }
-
   /// Returns the next block's storage, to fill in place before `commitBlock`.
-  [[nodiscard]] float* getWriteBlock(int channelIndex = 0) {
+  [[nodiscard]] float* getWriteBlock(int channelIndex) {
     return samples_.data() + channelIndex * channelStride_ + writeIndex_;
   }
 
@@ -82,8 +76,7 @@ class MultichannelDelayLine {
   std::vector<float> samples_;
 };
 
-using DelayLine = MultichannelDelayLine<1>;
-using StereoDelayLine = MultichannelDelayLine<2>;
+using StereoDelayLine = DelayLine<2>;
 
 inline constexpr int kLeftChannel = 0;
 inline constexpr int kRightChannel = 1;

@@ -58,7 +58,7 @@ Diffuser::Diffuser(double sampleRate, int latencyFrameCount)
                               ? findOldestAge(computeStageAges(stageIndex + 1, sampleRate))
                               : outputTaps_.getMaxAgeSampleCount();
     stages_.push_back(
-        {computeStageAges(stageIndex, sampleRate), MultichannelDelayLine<kSignalCount>(outputAge)});
+        {computeStageAges(stageIndex, sampleRate), DelayLine<kSignalCount>(outputAge)});
   }
   for (int& age : stages_.front().inputAges) {
     age += std::max(convertToSampleCount(kOnsetSec, sampleRate) - latencyFrameCount, 0);
@@ -84,7 +84,7 @@ WeightedSpans Diffuser::process(const StereoDelayLine& history, const Room& room
 }
 
 template <int kChannelCount>
-void Diffuser::Stage::process(const MultichannelDelayLine<kChannelCount>& input) {
+void Diffuser::Stage::process(const DelayLine<kChannelCount>& input) {
   std::array<const float*, kSignalCount> inputs{};
   std::array<float*, kSignalCount> outputs{};
   for (int signalIndex = 0; signalIndex < kSignalCount; ++signalIndex) {

@@ -34,10 +34,10 @@ class Diffuser {
   struct Stage {
     /// Where the stage reads each signal of the one before it.
     std::array<int, kSignalCount> inputAges;
-    MultichannelDelayLine<kSignalCount> output;
+    DelayLine<kSignalCount> output;
 
     template <int kChannelCount>
-    void process(const MultichannelDelayLine<kChannelCount>& input);
+    void process(const DelayLine<kChannelCount>& input);
   };
 
   TapBank outputTaps_;

@@ -3,8 +3,8 @@
 #include <cmath>
 #include <cstring>
 #include <limits>
-#include <numbers>
 
+#include "dsp/crossfade.h"
 #include "dsp/damping_filter.h"
 
 namespace braidlight {
@@ -12,9 +12,6 @@ namespace {
 
 /// The reported tail ends 80 dB down, where cutting it off is inaudible.
 constexpr double kTailDecayCount = 80.0 / 60.0;
-
-/// The equal-power law. It is exactly 0 at `share` 0, and exactly 1 at `share` 1.
-float computeMixGain(float share) { return std::sin(std::numbers::pi_v<float> / 2.0F * share); }
 
 void copyFiniteSamples(const float* input, float* output, int frameCount) {
   for (int frameIndex = 0; frameIndex < frameCount; ++frameIndex) {
@@ -74,8 +71,9 @@ void EffectProcessor::advanceMix() {
   areGainsSettled_ = !mix_.isRamping();
   const float start = mix_.advanceBlock().start;
   const float end = mix_.getValue();
-  dryGain_ = Ramp::createBetween(computeMixGain(1.0F - start), computeMixGain(1.0F - end));
-  wetGain_ = Ramp::createBetween(computeMixGain(start), computeMixGain(end));
+  dryGain_ =
+      Ramp::createBetween(computeEqualPowerGain(1.0F - start), computeEqualPowerGain(1.0F - end));
+  wetGain_ = Ramp::createBetween(computeEqualPowerGain(start), computeEqualPowerGain(end));
 }
 
 void EffectProcessor::writeOutput(const MonoBlock& dry, const MonoBlock& wet, float* output,

@@ -2,6 +2,8 @@
 
 #include <algorithm>
 
+#include "dsp/crossfade.h"
+
 namespace braidlight {
 namespace {
 
@@ -45,7 +47,7 @@ void FeedbackDelayNetwork::reset() {
   dampingFilter_.reset();
   outputTaps_.reset();
   lines_.reset();
-  resizeCrossfade_.stop();
+  resizeCrossfade_.reset();
   hasLengths_ = false;
   staleLineCount_ = 0;
   blocksUntilResize_ = 0;
@@ -85,7 +87,7 @@ void FeedbackDelayNetwork::updateLengths(float size) {
     resizingLineIndex_ = (resizingLineIndex_ + 1) % kLineCount;
     previousLengthSampleCount_ = lengths_[resizingLineIndex_];
     lengths_[resizingLineIndex_] = computeLineLength(resizingLineIndex_, size, sampleRate_);
-    resizeCrossfade_.start();
+    resizeCrossfade_.startFadeIn();
     blocksUntilResize_ = convertToBlockCount(kResizeIntervalSec, sampleRate_);
   }
 }
@@ -105,11 +107,12 @@ LineSpans FeedbackDelayNetwork::readLines(LineBlocks& storage) {
   for (int lineIndex = 0; lineIndex < kLineCount; ++lineIndex) {
     spans[lineIndex] = readLine(lineIndex, lengths_[lineIndex], storage[lineIndex]);
   }
-  if (resizeCrossfade_.isActive()) {
+  if (resizeCrossfade_.isRamping()) {
     MonoBlock previousStorage;
     const float* previous =
         readLine(resizingLineIndex_, previousLengthSampleCount_, previousStorage);
-    resizeCrossfade_.process(previous, spans[resizingLineIndex_], storage[resizingLineIndex_]);
+    crossfadeLinearly(previous, spans[resizingLineIndex_], resizeCrossfade_.advanceBlock(),
+                      storage[resizingLineIndex_]);
     spans[resizingLineIndex_] = storage[resizingLineIndex_].data();
   }
   return spans;

@@ -1,12 +1,12 @@
 #pragma once
 
 #include "dsp/audio_block.h"
-#include "dsp/crossfade.h"
 #include "dsp/damping_filter.h"
 #include "dsp/delay_modulator.h"
 #include "dsp/effect_parameters.h"
 #include "dsp/line_lengths.h"
 #include "dsp/line_mixing.h"
+#include "dsp/smoothed_value.h"
 #include "dsp/tap_bank.h"
 
 namespace braidlight {
@@ -39,7 +39,7 @@ class FeedbackDelayNetwork {
   int staleLineCount_ = 0;
   int blocksUntilResize_ = 0;
 
-  Crossfade resizeCrossfade_;
+  SmoothedValue resizeCrossfade_;
   int resizingLineIndex_ = 0;
   int previousLengthSampleCount_ = 0;
 };

@@ -16,22 +16,6 @@ inline LineVectors loadWeighted(const WeightedSpans& input, int frameIndex) {
   return lines;
 }
 
-template <typename LoadFunction>
-void writeTransform(LoadFunction loadInput, DelayLineBank& lines) {
-  std::array<float*, kLineCount> outputs{};
-  for (int lineIndex = 0; lineIndex < kLineCount; ++lineIndex) {
-    outputs[lineIndex] = lines.getWriteBlock(lineIndex);
-  }
-  for (int frameIndex = 0; frameIndex < kBlockFrameCount; frameIndex += kLaneCount) {
-    const LineVectors mixed =
-        applyButterflies(applyButterflies(applyButterflies(loadInput(frameIndex))));
-    for (int lineIndex = 0; lineIndex < kLineCount; ++lineIndex) {
-      storeFloat4(outputs[lineIndex] + frameIndex, mixed[lineIndex]);
-    }
-  }
-  lines.commitBlock();
-}
-
 }  // namespace
 
 // Each function copies `input`: no store can alias the copy, so it stays in registers.
@@ -50,20 +34,24 @@ void mixToStereo(const StereoBlock& base, const WeightedSpans& input, float cros
   }
 }
 
-void writeHadamardMix(const WeightedSpans& input, DelayLineBank& lines) {
-  writeTransform([input](int frameIndex) { return loadWeighted(input, frameIndex); }, lines);
-}
-
 void writeHadamardMix(const WeightedSpans& input, const LineBlocks& feedback,
                       DelayLineBank& lines) {
-  const auto loadSum = [input, &feedback](int frameIndex) {
-    LineVectors sums = loadWeighted(input, frameIndex);
+  const WeightedSpans inputCopy = input;
+  std::array<float*, kLineCount> outputs{};
+  for (int lineIndex = 0; lineIndex < kLineCount; ++lineIndex) {
+    outputs[lineIndex] = lines.getWriteBlock(lineIndex);
+  }
+  for (int frameIndex = 0; frameIndex < kBlockFrameCount; frameIndex += kLaneCount) {
+    LineVectors sums = loadWeighted(inputCopy, frameIndex);
     for (int lineIndex = 0; lineIndex < kLineCount; ++lineIndex) {
       sums[lineIndex] += loadFloat4(&feedback[lineIndex][frameIndex]);
     }
-    return sums;
-  };
-  writeTransform(loadSum, lines);
+    const LineVectors mixed = applyButterflies(applyButterflies(applyButterflies(sums)));
+    for (int lineIndex = 0; lineIndex < kLineCount; ++lineIndex) {
+      storeFloat4(outputs[lineIndex] + frameIndex, mixed[lineIndex]);
+    }
+  }
+  lines.commitBlock();
 }
 
 }  // namespace braidlight

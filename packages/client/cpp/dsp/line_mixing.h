@@ -15,7 +15,7 @@ inline constexpr int kLineCount = 8;
 /// 1 / sqrt(8) makes the Hadamard transform lossless. Callers fold it into their own gains.
 inline constexpr float kHadamardGain = 0.35355339F;
 
-using DelayLineBank = MultichannelDelayLine<kLineCount>;
+using DelayLineBank = DelayLine<kLineCount>;
 using LineBlocks = std::array<MonoBlock, kLineCount>;
 /// One block of each line, read in place.
 using LineSpans = std::array<const float*, kLineCount>;
@@ -43,9 +43,6 @@ inline std::array<Float4, kCount> applyButterflies(const std::array<Float4, kCou
 /// cross paths is inverted, which keeps the channels uncorrelated. Render thread.
 void mixToStereo(const StereoBlock& base, const WeightedSpans& input, float crossGain,
                  StereoBlock& output);
-
-/// Writes the Hadamard transform of `input` to `lines`. Render thread.
-void writeHadamardMix(const WeightedSpans& input, DelayLineBank& lines);
 
 /// Writes the Hadamard transform of `input` + `feedback` to `lines`. Render thread.
 void writeHadamardMix(const WeightedSpans& input, const LineBlocks& feedback, DelayLineBank& lines);

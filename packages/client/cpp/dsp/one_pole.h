@@ -4,7 +4,20 @@
 #include <cmath>
 #include <numbers>
 
+#include "dsp/simd.h"
+
 namespace braidlight {
+
+/// Returns four frames of y[n] = input[n] + pole * y[n - 1], computed at once as a prefix sum.
+/// `previousOutput` holds the four frames before them. Any thread.
+inline Float4 applyOnePole(Float4 input, Float4 previousOutput, float pole) {
+  const float poleSquared = pole * pole;
+  const Float4 polePowers = {pole, poleSquared, pole * poleSquared, poleSquared * poleSquared};
+  const Float4 pairSums =
+      input + Float4{0.0F, pole, 0.0F, pole} * __builtin_shufflevector(input, input, 0, 0, 2, 2);
+  const Float4 sums = pairSums + Float4{0.0F, 0.0F, pole, poleSquared} * pairSums[1];
+  return sums + polePowers * previousOutput[kLaneCount - 1];
+}
 
 /// Designs the low-pass y[n] = (1 - pole) * x[n] + pole * y[n - 1]. Any thread.
 class OnePoleDesigner {

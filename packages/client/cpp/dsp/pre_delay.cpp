@@ -2,43 +2,42 @@
 
 #include <cstring>
 
+#include "dsp/crossfade.h"
 #include "dsp/room.h"
 
 namespace braidlight {
 
 PreDelay::PreDelay(double sampleRate)
     : sampleRate_(sampleRate),
-      left_(convertToSampleCount(kMaxDelaySec, sampleRate) + kBlockFrameCount),
-      right_(left_),
-      leftCrossfade_(sampleRate),
-      rightCrossfade_(sampleRate) {}
+      history_(convertToSampleCount(kMaxDelaySec, sampleRate) + kBlockFrameCount, kBlockFrameCount),
+      crossfade_(sampleRate) {}
 
 void PreDelay::reset() {
-  left_.reset();
-  right_.reset();
-  leftCrossfade_.stop();
-  rightCrossfade_.stop();
+  history_.reset();
+  crossfade_.reset();
   hasDelay_ = false;
 }
 
 void PreDelay::process(StereoBlock& block, float delayMs) {
-  if (!hasDelay_ || (delayMs != delayMs_ && !leftCrossfade_.isActive())) {
+  if (!hasDelay_ || (delayMs != delayMs_ && !crossfade_.isRamping())) {
     setDelay(delayMs);
   }
-  left_.write(block.left);
-  right_.write(block.right);
-  std::memcpy(block.left.data(), left_.read(ageSampleCount_), sizeof(MonoBlock));
-  std::memcpy(block.right.data(), right_.read(ageSampleCount_), sizeof(MonoBlock));
-  if (leftCrossfade_.isActive()) {
-    leftCrossfade_.process(left_.read(previousAgeSampleCount_), block.left.data(), block.left);
-    rightCrossfade_.process(right_.read(previousAgeSampleCount_), block.right.data(), block.right);
+  history_.write(block);
+  const StereoSpan delayed = history_.read(ageSampleCount_);
+  if (crossfade_.isRamping()) {
+    const StereoSpan previous = history_.read(previousAgeSampleCount_);
+    const Ramp position = crossfade_.advanceBlock();
+    crossfadeLinearly(previous.left, delayed.left, position, block.left);
+    crossfadeLinearly(previous.right, delayed.right, position, block.right);
+  } else {
+    std::memcpy(block.left.data(), delayed.left, sizeof(MonoBlock));
+    std::memcpy(block.right.data(), delayed.right, sizeof(MonoBlock));
   }
 }
 
 void PreDelay::setDelay(float delayMs) {
   if (hasDelay_) {
-    leftCrossfade_.start();
-    rightCrossfade_.start();
+    crossfade_.startFadeIn();
   }
   previousAgeSampleCount_ = ageSampleCount_;
   ageSampleCount_ = convertToSampleCount(delayMs / 1000.0, sampleRate_) + kBlockFrameCount;

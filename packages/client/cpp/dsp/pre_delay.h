@@ -1,8 +1,8 @@
 #pragma once
 
 #include "dsp/audio_block.h"
-#include "dsp/crossfade.h"
-#include "dsp/delay_line.h"
+#include "dsp/smoothed_value.h"
+#include "dsp/stereo_history.h"
 
 namespace braidlight {
 
@@ -22,10 +22,8 @@ class PreDelay {
   void setDelay(float delayMs);
 
   double sampleRate_;
-  DelayLine left_;
-  DelayLine right_;
-  Crossfade leftCrossfade_;
-  Crossfade rightCrossfade_;
+  StereoHistory history_;
+  SmoothedValue crossfade_;
   bool hasDelay_ = false;
   float delayMs_ = 0.0F;
   int ageSampleCount_ = 0;

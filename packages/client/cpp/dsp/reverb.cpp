@@ -48,9 +48,7 @@ void Reverb::process(const StereoBlock& source, const EffectParameters& paramete
     inputGainRoom_ = networkRoom;
     inputGain_.setTarget(computeInputGain(networkRoom));
   }
-  toneFilter_.process(source, parameters.damping, inputGain_.advanceBlock(),
-                      history_.getWriteBlock(kLeftChannel), history_.getWriteBlock(kRightChannel));
-  history_.commitBlock();
+  toneFilter_.process(source, parameters.damping, inputGain_.advanceBlock(), history_);
 
   const Room room{parameters.size, parameters.decaySec};
   earlyReflections_.process(history_, room, output);

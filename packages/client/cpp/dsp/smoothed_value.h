@@ -44,8 +44,11 @@ class SmoothedValue {
   explicit SmoothedValue(double sampleRate, double durationSec = kSmoothingSec)
       : rampBlockCount_(convertToBlockCount(durationSec, sampleRate)) {}
 
-  /// Makes the next `setTarget` apply at once.
-  void reset() { hasTarget_ = false; }
+  /// Stops any ramp, and makes the next `setTarget` apply at once.
+  void reset() {
+    remainingBlockCount_ = 0;
+    hasTarget_ = false;
+  }
 
   /// Starts a ramp if `target` is new. The first target after construction or `reset` has no ramp.
   void setTarget(float target) {
@@ -63,6 +66,12 @@ class SmoothedValue {
     target_ = value;
     remainingBlockCount_ = 0;
     hasTarget_ = true;
+  }
+
+  /// Starts a ramp from 0 to 1.
+  void startFadeIn() {
+    setValue(0.0F);
+    setTarget(1.0F);
   }
 
   /// Returns the ramp for the next block and moves the value to that ramp's end.

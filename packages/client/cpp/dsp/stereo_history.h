@@ -1,5 +1,7 @@
 #pragma once
 
+#include <cstring>
+
 #include "dsp/audio_block.h"
 #include "dsp/delay_line.h"
 #include "dsp/simd.h"
@@ -12,44 +14,40 @@ struct StereoSpan {
   const float* right;
 };
 
-/// A `DelayLine` per channel. Construct it off the render thread; every other method is for the
-/// render thread.
+/// A `StereoDelayLine` that is written and read by frame. Construct it off the render thread; every
+/// other method is for the render thread.
 class StereoHistory {
  public:
   StereoHistory(int maxAgeFrameCount, int maxReadFrameCount)
-      : left_(maxAgeFrameCount, maxReadFrameCount), right_(maxAgeFrameCount, maxReadFrameCount) {}
+      : line_(maxAgeFrameCount, maxReadFrameCount) {}
 
-  void reset() {
-    left_.reset();
-    right_.reset();
-  }
+  void reset() { line_.reset(); }
 
   void write(const StereoBlock& block) {
-    left_.write(block.left);
-    right_.write(block.right);
+    std::memcpy(line_.getWriteBlock(kLeftChannel), block.left.data(), sizeof(MonoBlock));
+    std::memcpy(line_.getWriteBlock(kRightChannel), block.right.data(), sizeof(MonoBlock));
+    line_.commitBlock();
   }
 
   void writeSum(const StereoBlock& first, const StereoBlock& second) {
-    writeChannelSum(first.left, second.left, left_);
-    writeChannelSum(first.right, second.right, right_);
+    addBlocks(first.left, second.left, line_.getWriteBlock(kLeftChannel));
+    addBlocks(first.right, second.right, line_.getWriteBlock(kRightChannel));
+    line_.commitBlock();
   }
 
   /// Returns the span that starts `ageFrameCount` frames before the write position.
   [[nodiscard]] StereoSpan read(int ageFrameCount) const {
-    return {left_.read(ageFrameCount), right_.read(ageFrameCount)};
+    return {line_.read(ageFrameCount, kLeftChannel), line_.read(ageFrameCount, kRightChannel)};
   }
 
  private:
-  static void writeChannelSum(const MonoBlock& first, const MonoBlock& second, DelayLine& line) {
-    float* sum = line.getWriteBlock();
+  static void addBlocks(const MonoBlock& first, const MonoBlock& second, float* sum) {
     for (int index = 0; index < kBlockFrameCount; index += kLaneCount) {
       storeFloat4(sum + index, loadFloat4(&first[index]) + loadFloat4(&second[index]));
     }
-    line.commitBlock();
   }
 
-  DelayLine left_;
-  DelayLine right_;
+  StereoDelayLine line_;
 };
 
 }  // namespace braidlight

@@ -3,6 +3,8 @@
 #include <algorithm>
 #include <cmath>
 
+#include "dsp/crossfade.h"
+
 namespace braidlight {
 
 TapBank::TapBank(double sampleRate, const TapLayout& layout, float totalGain, int offsetSampleCount)
@@ -21,7 +23,7 @@ void TapBank::reset() {
   hasRoom_ = false;
   staleTapCount_ = 0;
   movingTapIndex_ = kLineCount - 1;
-  crossfade_.stop();
+  crossfade_.reset();
 }
 
 TapBank::Taps TapBank::computeTaps(const Room& room) const {
@@ -51,7 +53,7 @@ void TapBank::moveNextTap() {
   taps_.ages[movingTapIndex_] = target.ages[movingTapIndex_];
   taps_.gains[movingTapIndex_] = target.gains[movingTapIndex_];
   --staleTapCount_;
-  crossfade_.start();
+  crossfade_.startFadeIn();
 }
 
 void TapBank::crossfadeMovingTap(const float* previousSpan, WeightedSpans& output) {
@@ -61,7 +63,7 @@ void TapBank::crossfadeMovingTap(const float* previousSpan, WeightedSpans& outpu
     previous[frameIndex] = previousGain_ * previousSpan[frameIndex];
     next[frameIndex] = output.gains[movingTapIndex_] * output.spans[movingTapIndex_][frameIndex];
   }
-  crossfade_.process(previous.data(), next.data(), movingTapBlock_);
+  crossfadeLinearly(previous.data(), next.data(), crossfade_.advanceBlock(), movingTapBlock_);
   output.spans[movingTapIndex_] = movingTapBlock_.data();
   output.gains[movingTapIndex_] = 1.0F;
 }

@@ -2,10 +2,10 @@
 
 #include <array>
 
-#include "dsp/crossfade.h"
 #include "dsp/delay_line.h"
 #include "dsp/line_mixing.h"
 #include "dsp/room.h"
+#include "dsp/smoothed_value.h"
 
 namespace braidlight {
 
@@ -50,8 +50,8 @@ class TapBank {
 
   /// Returns the taps of the block last written to `lines`. They are valid until the next call.
   template <int kChannelCount>
-  WeightedSpans read(const MultichannelDelayLine<kChannelCount>& lines) {
-    if (staleTapCount_ > 0 && !crossfade_.isActive()) {
+  WeightedSpans read(const DelayLine<kChannelCount>& lines) {
+    if (staleTapCount_ > 0 && !crossfade_.isRamping()) {
       moveNextTap();
     }
     WeightedSpans output;
@@ -59,7 +59,7 @@ class TapBank {
     for (int tapIndex = 0; tapIndex < kLineCount; ++tapIndex) {
       output.spans[tapIndex] = lines.read(taps_.ages[tapIndex], layout_[tapIndex].channelIndex);
     }
-    if (crossfade_.isActive()) {
+    if (crossfade_.isRamping()) {
       crossfadeMovingTap(lines.read(previousAge_, layout_[movingTapIndex_].channelIndex), output);
     }
     return output;
@@ -85,7 +85,7 @@ class TapBank {
   Taps taps_{};
   int staleTapCount_ = 0;
 
-  Crossfade crossfade_;
+  SmoothedValue crossfade_;
   int movingTapIndex_ = kLineCount - 1;
   int previousAge_ = 0;
   float previousGain_ = 0.0F;

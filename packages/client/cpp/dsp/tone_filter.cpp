@@ -6,63 +6,58 @@ namespace {
 /// The cutoff is this divided by Damping: 2.4 kHz at 0.5, fitted to the hall's late spectrum.
 constexpr float kLowestCutoffHz = 1200.0F;
 
-Float4 delayByOneLane(Float4 value) { return __builtin_shufflevector(value, Float4{}, 4, 0, 1, 2); }
-
-Float4 delayByTwoLanes(Float4 value) {
-  return __builtin_shufflevector(Float4{}, value, 0, 1, 4, 5);
-}
-
-/// Computes y[n] = input[n] + pole * y[n - 1] for four frames at once, as a prefix sum.
-/// `polePowers` holds pole^1 to pole^4.
-Float4 filterFrames(Float4 input, Float4 previousOutput, Float4 pole, Float4 polePowers) {
-  const Float4 pairSums = input + pole * delayByOneLane(input);
-  const Float4 sums = pairSums + pole * pole * delayByTwoLanes(pairSums);
-  return sums + polePowers * previousOutput[kLaneCount - 1];
-}
-
 }  // namespace
 
 ToneFilter::ToneFilter(double sampleRate) : designer_(sampleRate), pole_(sampleRate) {}
 
 void ToneFilter::reset() {
   pole_.reset();
-  left_ = Float4{};
-  right_ = Float4{};
+  leftState_ = 0.0F;
+  rightState_ = 0.0F;
 }
 
-void ToneFilter::process(const StereoBlock& input, float damping, Ramp gain, float* outputLeft,
-                         float* outputRight) {
+void ToneFilter::process(const StereoBlock& input, float damping, Ramp gain,
+                         StereoDelayLine& output) {
   const float inverseCutoff = damping * (1.0F / kLowestCutoffHz);
   pole_.setTarget(designer_.computePole(inverseCutoff * inverseCutoff));
-  const Ramp poleRamp = pole_.advanceBlock();
-  if (poleRamp.isConstant() && gain.isConstant()) {
-    const float pole = poleRamp.start;
-    const float inputGain = gain.start * (1.0F - pole);
-    const Float4 poles = broadcastFloat4(pole);
-    const Float4 polePowers = {pole, pole * pole, pole * pole * pole, pole * pole * pole * pole};
-    Float4 left = left_;
-    Float4 right = right_;
-    for (int frameIndex = 0; frameIndex < kBlockFrameCount; frameIndex += kLaneCount) {
-      left = filterFrames(inputGain * loadFloat4(&input.left[frameIndex]), left, poles, polePowers);
-      right =
-          filterFrames(inputGain * loadFloat4(&input.right[frameIndex]), right, poles, polePowers);
-      storeFloat4(outputLeft + frameIndex, left);
-      storeFloat4(outputRight + frameIndex, right);
-    }
-    left_ = left;
-    right_ = right;
-    return;
+  const Ramp pole = pole_.advanceBlock();
+  if (pole.isConstant() && gain.isConstant()) {
+    filterSettledBlock(input, pole.start, gain.start, output);
+  } else {
+    filterMovingBlock(input, pole, gain, output);
   }
-  float left = left_[3];
-  float right = right_[3];
+  output.commitBlock();
+}
+
+void ToneFilter::filterSettledBlock(const StereoBlock& input, float pole, float gain,
+                                    StereoDelayLine& output) {
+  float* outputLeft = output.getWriteBlock(kLeftChannel);
+  float* outputRight = output.getWriteBlock(kRightChannel);
+  const float inputGain = gain * (1.0F - pole);
+  Float4 left = broadcastFloat4(leftState_);
+  Float4 right = broadcastFloat4(rightState_);
+  for (int frameIndex = 0; frameIndex < kBlockFrameCount; frameIndex += kLaneCount) {
+    left = applyOnePole(inputGain * loadFloat4(&input.left[frameIndex]), left, pole);
+    right = applyOnePole(inputGain * loadFloat4(&input.right[frameIndex]), right, pole);
+    storeFloat4(outputLeft + frameIndex, left);
+    storeFloat4(outputRight + frameIndex, right);
+  }
+  leftState_ = left[kLaneCount - 1];
+  rightState_ = right[kLaneCount - 1];
+}
+
+void ToneFilter::filterMovingBlock(const StereoBlock& input, Ramp pole, Ramp gain,
+                                   StereoDelayLine& output) {
   for (int frameIndex = 0; frameIndex < kBlockFrameCount; ++frameIndex) {
-    const float pole = poleRamp.getValue(frameIndex);
-    const float inputGain = gain.getValue(frameIndex) * (1.0F - pole);
-    outputLeft[frameIndex] = left = inputGain * input.left[frameIndex] + pole * left;
-    outputRight[frameIndex] = right = inputGain * input.right[frameIndex] + pole * right;
+    const float framePole = pole.getValue(frameIndex);
+    const float inputGain = gain.getValue(frameIndex) * (1.0F - framePole);
+    const float left = inputGain * input.left[frameIndex] + framePole * leftState_;
+    const float right = inputGain * input.right[frameIndex] + framePole * rightState_;
+    output.getWriteBlock(kLeftChannel)[frameIndex] = left;
+    output.getWriteBlock(kRightChannel)[frameIndex] = right;
+    leftState_ = left;
+    rightState_ = right;
   }
-  left_[3] = left;
-  right_[3] = right;
 }
 
 }  // namespace braidlight

@@ -1,8 +1,8 @@
 #pragma once
 
 #include "dsp/audio_block.h"
+#include "dsp/delay_line.h"
 #include "dsp/one_pole.h"
-#include "dsp/simd.h"
 #include "dsp/smoothed_value.h"
 
 namespace braidlight {
@@ -15,16 +15,18 @@ class ToneFilter {
 
   void reset();
 
-  /// Writes one block of `input`, filtered and scaled by `gain`, to each output.
-  void process(const StereoBlock& input, float damping, Ramp gain, float* outputLeft,
-               float* outputRight);
+  /// Writes one block of `input`, filtered and scaled by `gain`, to `output`.
+  void process(const StereoBlock& input, float damping, Ramp gain, StereoDelayLine& output);
 
  private:
+  void filterSettledBlock(const StereoBlock& input, float pole, float gain,
+                          StereoDelayLine& output);
+  void filterMovingBlock(const StereoBlock& input, Ramp pole, Ramp gain, StereoDelayLine& output);
+
   OnePoleDesigner designer_;
   SmoothedValue pole_;
-  /// The last four output frames.
-  Float4 left_{};
-  Float4 right_{};
+  float leftState_ = 0.0F;
+  float rightState_ = 0.0F;
 };
 
 }  // namespace braidlight

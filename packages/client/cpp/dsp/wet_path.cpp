@@ -47,8 +47,7 @@ void WetPath::reset() {
 
 void WetPath::restart() {
   reset();
-  inputGain_.setValue(0.0F);
-  inputGain_.setTarget(1.0F);
+  inputGain_.startFadeIn();
 }
 
 void WetPath::process(StereoBlock& source, const EffectParameters& parameters,
