@@ -2,7 +2,7 @@
 cmake_minimum_required(VERSION 3.20)
 project(braidlight LANGUAGES CXX)
 
-option(BRAIDLIGHT_BUILD_TESTS "Build the GoogleTest target braidlight_tests" OFF)
+option(BRAIDLIGHT_BUILD_TESTS "Build the GoogleTest executables" OFF)
 option(BRAIDLIGHT_BUILD_BRIDGE "Build bridge/, which needs codegen output, folly and Boost" OFF)
 
 set(CMAKE_CXX_STANDARD 20)
@@ -29,13 +29,21 @@ if(BRAIDLIGHT_BUILD_TESTS)
   set(BUILD_GMOCK OFF CACHE BOOL "")
   add_subdirectory(${GOOGLETEST_SOURCE_DIR} googletest EXCLUDE_FROM_ALL)
 
+  enable_testing()
+  function(add_test_executable name)
+    add_executable(${name} ${ARGN})
+    target_link_libraries(${name} PRIVATE braidlight_engine GTest::gtest_main ${CMAKE_DL_LIBS})
+    add_test(NAME ${name} COMMAND ${name} --gtest_brief=1)
+  endfunction()
+
   file(GLOB test_sources CONFIGURE_DEPENDS dsp/__tests__/*_test.cpp plugin/__tests__/*_test.cpp)
-  add_executable(braidlight_tests ${test_sources})
-  target_link_libraries(braidlight_tests PRIVATE braidlight_engine GTest::gtest_main ${CMAKE_DL_LIBS})
+  add_test_executable(braidlight_tests ${test_sources})
   target_precompile_headers(braidlight_tests PRIVATE <gtest/gtest.h>)
 
-  enable_testing()
-  add_test(NAME braidlight_tests COMMAND braidlight_tests --gtest_brief=1)
+  # This test counts locks through symbol interposition, which Apple's linker does not provide.
+  if(NOT APPLE)
+    add_test_executable(braidlight_realtime_tests plugin/__tests__/realtime/realtime_test.cpp)
+  endif()
 endif()
 
 if(BRAIDLIGHT_BUILD_BRIDGE)
