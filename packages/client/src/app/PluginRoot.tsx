@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { AudioUnitProvider } from '../audio/AudioUnitProvider';
+import { DialogProvider } from '../components/Dialog/DialogProvider';
 import { PALETTES } from '../configs/theme';
+import { ErrorFallback } from '../screens/Plugin/ErrorFallback';
 import { PluginScreen } from '../screens/Plugin/PluginScreen';
 import { AppProviders } from './AppProviders';
 import type { PluginServices } from './services';
@@ -25,7 +29,15 @@ export function PluginRoot({
         colorScheme='dark'
         allowFontScaling={false}
         isForeground={isVisible}>
-        <PluginScreen />
+        <ErrorBoundary FallbackComponent={ErrorFallback}>
+          <AudioUnitProvider
+            audioUnit={services.audioUnit}
+            isVisible={isVisible}>
+            <DialogProvider>
+              <PluginScreen />
+            </DialogProvider>
+          </AudioUnitProvider>
+        </ErrorBoundary>
       </AppProviders>
     </GestureHandlerRootView>
   );

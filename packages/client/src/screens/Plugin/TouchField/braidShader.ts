@@ -1,7 +1,7 @@
 // scripts/artwork renders this shader in Node, so this module imports nothing from React Native.
 import { ORBIT_COLORS, PALETTES } from '../../../configs/theme';
 
-export interface BraidUniforms {
+export type BraidUniforms = {
   /** The drawing area, in canvas units. */
   size: [number, number];
   /** The width of one device pixel, in canvas units. */
@@ -23,7 +23,7 @@ export interface BraidUniforms {
   phase: number;
   /** The phase offset of each Orbit's ribbon, in radians. */
   orbitOffsets: [number, number];
-}
+};
 
 /** Converts `#rrggbb` to an SkSL expression in approximately linear light. */
 function convertToLinearColor(hexColor: string): string {

@@ -1,0 +1,72 @@
+import {
+  usePanGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+  type ComposedGesture,
+  type PanGestureActiveEvent,
+  type PanGestureBeginEvent
+} from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+
+/** A finger that moves farther is dragging, so two quick adjustments do not reset the control. */
+const MAX_TAP_DISTANCE = 16;
+const MAX_TAP_DURATION_MS = 250;
+
+interface ControlGestureOptions {
+  testID: string;
+  /** @worklet */
+  onTouchDown: (event: PanGestureBeginEvent) => void;
+  /** @worklet */
+  onMove: (event: PanGestureActiveEvent) => void;
+  /**
+   * Also follows a cancellation, and can be called twice for one touch.
+   * @worklet
+   */
+  onRelease: () => void;
+  /** @worklet */
+  onDoubleTap: () => void;
+}
+
+export interface ControlGesture {
+  gesture: ComposedGesture;
+  isPressed: SharedValue<boolean>;
+}
+
+/** The drag and the double-tap of a knob or of the field. Each control tracks its own finger. */
+export function useControlGesture({
+  testID,
+  onTouchDown,
+  onMove,
+  onRelease,
+  onDoubleTap
+}: ControlGestureOptions): ControlGesture {
+  const isPressed = useSharedValue(false);
+  const pan = usePanGesture({
+    testID,
+    minDistance: 1,
+    onBegin: (event) => {
+      'worklet';
+      isPressed.set(true);
+      onTouchDown(event);
+    },
+    onUpdate: onMove,
+    onFinalize: () => {
+      'worklet';
+      isPressed.set(false);
+      onRelease();
+    }
+  });
+  const doubleTap = useTapGesture({
+    testID: `${testID}-double-tap`,
+    numberOfTaps: 2,
+    maxDistance: MAX_TAP_DISTANCE,
+    maxDuration: MAX_TAP_DURATION_MS,
+    onActivate: () => {
+      'worklet';
+      // The pan can finalize after this event, and its final value would replace the reset.
+      onRelease();
+      onDoubleTap();
+    }
+  });
+  return { gesture: useSimultaneousGestures(pan, doubleTap), isPressed };
+}
