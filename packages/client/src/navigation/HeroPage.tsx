@@ -1,11 +1,11 @@
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
-  useAnimatedRef,
+  useAnimatedScrollHandler,
   useAnimatedStyle,
-  useScrollOffset
+  useSharedValue
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,10 +25,13 @@ interface HeroPageProps {
 export function HeroPage({ subtitle, children }: HeroPageProps): ReactElement {
   const { top: topInset } = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollRef = useRef<Animated.ScrollView>(null);
   useScrollToTop(scrollRef);
 
+  const scrollOffset = useSharedValue(0);
+  const trackScrollOffset = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollOffset.value = contentOffset.y;
+  });
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(
       scrollOffset.value,
@@ -41,7 +44,7 @@ export function HeroPage({ subtitle, children }: HeroPageProps): ReactElement {
   return (
     <View style={layoutStyles.fill}>
       {isFocused && <StatusBar barStyle='light-content' />}
-      <Animated.ScrollView ref={scrollRef}>
+      <Animated.ScrollView ref={scrollRef} onScroll={trackScrollOffset}>
         <HeroBanner subtitle={subtitle} topInset={topInset} />
         <View style={[layoutStyles.readableColumn, styles.content]}>
           {children}

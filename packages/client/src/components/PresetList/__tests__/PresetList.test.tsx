@@ -1,0 +1,189 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { FlatList, ScrollView } from 'react-native';
+
+import { createFakeServices } from '../../../../test/fakeServices';
+import {
+  createServicesWithPresets,
+  createUserPreset,
+  getListedNames,
+  renderPresetList
+} from '../../../../test/presetScreen';
+import { pressControls } from '../../../../test/renderContainer';
+import { writeSettings } from '../../../data/settingsStorage';
+
+const hallDrift = createUserPreset('Hall Drift');
+
+function createNumberedPresets(presetCount: number) {
+  return Array.from({ length: presetCount }, (_, index) =>
+    createUserPreset(`Pad ${index + 1}`)
+  );
+}
+
+function typeQuery(query: string) {
+  fireEvent.changeText(screen.getByLabelText('Search'), query);
+}
+
+function reportLayout(viewportHeight: number) {
+  const createEvent = (height: number) => ({
+    nativeEvent: { layout: { x: 0, y: 0, width: 390, height } }
+  });
+  fireEvent(
+    screen.UNSAFE_getByType(ScrollView),
+    'layout',
+    createEvent(viewportHeight)
+  );
+  fireEvent(screen.getByTestId('preset-list-header'), 'layout', createEvent(0));
+  fireEvent(
+    screen.getByTestId('preset-list-viewport'),
+    'layout',
+    createEvent(viewportHeight)
+  );
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('rows', () => {
+  it('summarizes the decay time and the active layers', async () => {
+    await renderPresetList(createServicesWithPresets([hallDrift]));
+
+    expect(screen.getByText('6.0 s · Grain · Ghost −5 st')).toBeOnTheScreen();
+  });
+
+  it('marks the loaded preset as selected', async () => {
+    await renderPresetList(createServicesWithPresets([hallDrift]), {
+      loadedPresetId: hallDrift.id
+    });
+
+    expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName(
+      'Hall Drift'
+    );
+  });
+
+  it('marks the last used preset', async () => {
+    const services = createServicesWithPresets([hallDrift]);
+    writeSettings(services.keyValueStorage, { lastPresetId: hallDrift.id });
+
+    await renderPresetList(services);
+
+    expect(screen.getByLabelText('Hall Drift')).toContainElement(
+      screen.getByText('Last used ·')
+    );
+  });
+
+  it('hides the rows of a collapsed group', async () => {
+    await renderPresetList(createFakeServices());
+
+    await pressControls('Factory · Spaces, 9 presets');
+
+    expect(getListedNames()).toHaveLength(8);
+  });
+
+  it('mounts only the first rows of 2,000 presets', async () => {
+    await renderPresetList(
+      createServicesWithPresets(createNumberedPresets(2000))
+    );
+
+    expect(screen.getByLabelText('User, 2000 presets')).toBeOnTheScreen();
+    expect(getListedNames().length).toBeLessThan(30);
+  });
+
+  it('opens with the loaded row in the middle of the viewport', async () => {
+    const presets = createNumberedPresets(100);
+    const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+    await renderPresetList(createServicesWithPresets(presets), {
+      loadedPresetId: presets[80]!.id
+    });
+
+    reportLayout(456);
+
+    // A 48 pt group header and 80 rows of 56 pt, less the 200 pt above a centered row.
+    expect(scrollTo).toHaveBeenLastCalledWith({ y: 4328, animated: false });
+  });
+});
+
+describe('search', () => {
+  it('matches part of a name, ignoring case and diacritics', async () => {
+    await renderPresetList(
+      createServicesWithPresets([hallDrift, createUserPreset('Night Café 2')])
+    );
+
+    typeQuery('CAFE 2');
+
+    expect(getListedNames()).toEqual(['Night Café 2']);
+  });
+
+  it('shows a match in a collapsed group', async () => {
+    await renderPresetList(createServicesWithPresets([hallDrift]));
+    await pressControls('User, 1 preset');
+
+    typeQuery('drift');
+
+    expect(getListedNames()).toEqual(['Hall Drift']);
+  });
+
+  it('says when nothing matches', async () => {
+    await renderPresetList(createFakeServices());
+
+    typeQuery('xyz');
+
+    expect(screen.getByText('No presets match “xyz”')).toBeOnTheScreen();
+  });
+
+  it('lists every preset again after Clear search', async () => {
+    await renderPresetList(createFakeServices());
+    typeQuery('xyz');
+
+    await pressControls('Clear search');
+
+    expect(getListedNames()).toHaveLength(17);
+  });
+
+  it('scrolls with the rows in a short viewport', async () => {
+    await renderPresetList(createFakeServices());
+
+    reportLayout(120);
+
+    expect(
+      within(screen.UNSAFE_getByType(FlatList)).getByLabelText('Search')
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('listing states', () => {
+  it('shows an activity indicator while the user presets load', async () => {
+    const services = createFakeServices();
+    jest
+      .spyOn(services.fileSystem, 'listFileNames')
+      .mockReturnValue(new Promise(() => {}));
+
+    await renderPresetList(services);
+
+    expect(screen.getByLabelText('Loading your presets')).toBeOnTheScreen();
+  });
+
+  it('recovers from a failed listing with Try again', async () => {
+    const services = createServicesWithPresets([hallDrift]);
+    const listFileNames = jest
+      .spyOn(services.fileSystem, 'listFileNames')
+      .mockRejectedValue(new Error('EIO'));
+    await renderPresetList(services);
+
+    listFileNames.mockRestore();
+    await pressControls('Try again');
+
+    expect(getListedNames()).toContain('Hall Drift');
+  });
+
+  it('skips, counts and keeps a corrupt stored file', async () => {
+    const services = createServicesWithPresets([hallDrift]);
+    services.fileSystem.files.set('/group/Presets/corrupt.json', '{"id"');
+
+    await renderPresetList(services);
+
+    expect(getListedNames()).toHaveLength(18);
+    expect(screen.getByText(/^1 saved preset can't be read/)).toBeOnTheScreen();
+    expect(services.fileSystem.files.get('/group/Presets/corrupt.json')).toBe(
+      '{"id"'
+    );
+  });
+});
