@@ -1,0 +1,245 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+
+import { createPluginInstance } from '../../../../../../dev/addon/createPluginInstance';
+import { createFakeServices } from '../../../../test/fakeServices';
+import { advanceFrames, installFakeFrames } from '../../../../test/frames';
+import { performDrag, startDrag } from '../../../../test/gestures';
+import {
+  automateParameter,
+  getAnimatedText,
+  getParameter,
+  getReadout,
+  layOutPlugin,
+  openSheet,
+  pressButton,
+  renderPlugin
+} from '../../../../test/renderPlugin';
+import { PluginRoot } from '../../../app/PluginRoot';
+import type { ParameterValues } from '../../../audio/SoundEditor';
+import { createPlayingInstance, playFrames } from './hostPlayback';
+
+installFakeFrames();
+
+describe('the main panel', () => {
+  it('tells VoiceOver that the preset is modified after a drag', async () => {
+    await renderPlugin();
+
+    await performDrag('knob-decaySec', { translationY: -20 });
+
+    expect(
+      screen.getByLabelText('Preset: Woven Hall, modified')
+    ).toBeOnTheScreen();
+  });
+
+  it('shows no modified dot after a touch that moves nothing', async () => {
+    await renderPlugin();
+
+    await performDrag('knob-decaySec', {});
+
+    expect(screen.queryByTestId('modified-dot')).not.toBeOnTheScreen();
+  });
+
+  it.each([
+    [0, 1],
+    [1, 0]
+  ])('switches Freeze from %i to %i', async (initialValue, expectedValue) => {
+    const { instance } = await renderPlugin();
+    await automateParameter(instance, 'freezeEnabled', initialValue);
+
+    await pressButton('Freeze');
+
+    expect(getParameter(instance, 'freezeEnabled')).toBe(expectedValue);
+  });
+
+  it.each([
+    [320, 240],
+    [667, 170],
+    [390, 600]
+  ])(
+    'offers exactly one Undo with the Presets sheet open at %i x %i',
+    async (width, height) => {
+      await renderPlugin({ size: { width, height } });
+
+      await openSheet('Presets');
+
+      expect(screen.getAllByLabelText('Undo')).toHaveLength(1);
+    }
+  );
+
+  it('hides from VoiceOver the knobs behind a sheet, but not the field above it', async () => {
+    await renderPlugin();
+
+    await openSheet('Tone');
+
+    expect(screen.queryByLabelText('Decay')).not.toBeOnTheScreen();
+    expect(screen.getByLabelText('Fragment size')).toBeOnTheScreen();
+  });
+
+  it('keeps a sheet open while the host collapses the view', async () => {
+    await renderPlugin();
+    await openSheet('Tone');
+
+    await layOutPlugin({ width: 0, height: 0 });
+    await layOutPlugin();
+
+    expect(screen.getByLabelText('Low cut')).toBeOnTheScreen();
+  });
+});
+
+describe('React does not render', () => {
+  async function renderWithProfiler(values: ParameterValues = {}) {
+    const instance = createPlayingInstance(values);
+    const onRender = jest.fn();
+    render(
+      <Profiler id='plugin' onRender={onRender}>
+        <PluginRoot
+          services={{ ...createFakeServices(), audioUnit: instance }}
+          isVisible
+        />
+      </Profiler>
+    );
+    await layOutPlugin();
+    return { instance, onRender: onRender.mockClear() };
+  }
+
+  it.each(['knob-decaySec', 'touch-field'])(
+    'during a drag on %s',
+    async (gestureTestId) => {
+      const { onRender } = await renderWithProfiler();
+
+      const { moveFinger } = await startDrag(gestureTestId);
+      for (let x = 10; x <= 100; x += 10) {
+        await moveFinger({ x, translationX: x, y: x });
+      }
+
+      expect(onRender).not.toHaveBeenCalled();
+    }
+  );
+
+  it('during Orbit motion', async () => {
+    const { instance, onRender } = await renderWithProfiler({
+      orbit1Enabled: 1,
+      orbit2Enabled: 1,
+      orbit2Target: 2
+    });
+
+    await playFrames(instance, 30);
+
+    expect(onRender).not.toHaveBeenCalled();
+  });
+
+  it('during host automation', async () => {
+    const { instance, onRender } = await renderWithProfiler();
+
+    for (let decaySec = 1; decaySec <= 10; decaySec++) {
+      await automateParameter(instance, 'decaySec', decaySec);
+    }
+
+    expect(onRender).not.toHaveBeenCalled();
+  });
+});
+
+describe('the views of two instances', () => {
+  async function renderTwoViews() {
+    const services = createFakeServices();
+    const instances = [createPluginInstance(), createPluginInstance()];
+    render(
+      <>
+        {instances.map((audioUnit, index) => (
+          <PluginRoot
+            key={index}
+            services={{ ...services, audioUnit }}
+            isVisible
+          />
+        ))}
+      </>
+    );
+    await layOutPlugin();
+    return instances;
+  }
+
+  it('each show their own instance', async () => {
+    const instances = await renderTwoViews();
+
+    await automateParameter(instances[1]!, 'mix', 0.8);
+
+    const readouts = screen.getAllByTestId('readout-mix', {
+      includeHiddenElements: true
+    });
+    expect(readouts.map(getAnimatedText)).toEqual(['30 %', '80 %']);
+  });
+
+  it('each edit their own instance', async () => {
+    const instances = await renderTwoViews();
+
+    fireEvent.press(screen.getAllByLabelText('Freeze')[0]!);
+    await advanceFrames();
+
+    expect(
+      instances.map((instance) => getParameter(instance, 'freezeEnabled'))
+    ).toEqual([1, 0]);
+  });
+});
+
+describe('closing and reopening the view', () => {
+  it("does not change the instance's state", async () => {
+    const { instance, services } = await renderPlugin();
+    await performDrag('knob-size', { translationY: -30 });
+    const expectedState = instance.getState();
+
+    screen.unmount();
+    await renderPlugin({ instance, services });
+
+    expect(instance.getState()).toEqual(expectedState);
+  });
+
+  it('shows what the host changed in between', async () => {
+    const { instance, services } = await renderPlugin();
+    screen.unmount();
+
+    await automateParameter(instance, 'decaySec', 12);
+    await renderPlugin({ instance, services });
+
+    expect(getReadout('decaySec')).toBe('12 s');
+  });
+});
+
+describe('after a render error', () => {
+  // React logs each error that a boundary catches.
+  beforeEach(() => void jest.spyOn(console, 'error').mockImplementation());
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  async function renderFailingView() {
+    const instance = createPlayingInstance({ decaySec: 12 });
+    const getLoadedPreset = jest.fn<null, []>(() => {
+      throw new Error('getLoadedPreset failed');
+    });
+    render(
+      <PluginRoot
+        services={{
+          ...createFakeServices(),
+          audioUnit: { ...instance, getLoadedPreset }
+        }}
+        isVisible
+      />
+    );
+    await advanceFrames();
+    getLoadedPreset.mockReturnValue(null);
+  }
+
+  it('says that the sound continues', async () => {
+    await renderFailingView();
+
+    expect(screen.getByText(/Your sound is still playing/)).toBeOnTheScreen();
+  });
+
+  it("reloads the view with the instance's values", async () => {
+    await renderFailingView();
+
+    await pressButton('Reload view');
+    await layOutPlugin();
+
+    expect(getReadout('decaySec')).toBe('12 s');
+  });
+});
