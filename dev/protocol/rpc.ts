@@ -68,6 +68,7 @@ export interface PageFunctions {
 /** What the browser's WebSocket and the `ws` package's have in common. */
 interface Socket {
   send(text: string): void;
+  close(): void;
   addEventListener(
     type: 'message',
     listener: (event: { data: unknown }) => void
@@ -90,8 +91,11 @@ export function createRpc<Remote, Local extends object>(
 ): BirpcReturn<Remote, Local> {
   return createBirpc<Remote, Local>(localFunctions, {
     post: (text: string) => socket.send(text),
-    on: (listener) =>
-      socket.addEventListener('message', ({ data }) => listener(data)),
+    on: (handleMessage: (data: unknown) => unknown) =>
+      socket.addEventListener('message', ({ data }) => {
+        // birpc rejects a malformed message, which would otherwise end the host's process.
+        Promise.resolve(handleMessage(data)).catch(() => socket.close());
+      }),
     serialize: (message) => JSON.stringify(message, encodeError),
     deserialize: (text: string): unknown => JSON.parse(text, decodeError)
   });
