@@ -1,0 +1,316 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { createPluginInstance } from '../../../../../../../dev/addon/createPluginInstance';
+import {
+  createFakeServices,
+  createMemoryPresetStore
+} from '../../../../../test/fakeServices';
+import { advanceFrames, installFakeFrames } from '../../../../../test/frames';
+import { performDrag } from '../../../../../test/gestures';
+import { renderContainer } from '../../../../../test/renderContainer';
+import {
+  automateParameter,
+  closeSheet,
+  createUntitledInstance,
+  layOutPlugin,
+  openSheet,
+  pressButton,
+  renderPlugin
+} from '../../../../../test/renderPlugin';
+import { PluginRoot } from '../../../../app/PluginRoot';
+import { readSettings } from '../../../../data/settingsStorage';
+
+installFakeFrames();
+
+function getSheet() {
+  return within(screen.getByTestId('sheet'));
+}
+
+function expectTitle(title: string) {
+  expect(
+    screen.getByLabelText(`Preset: ${title}`, { includeHiddenElements: true })
+  ).toBeOnTheScreen();
+}
+
+async function selectPreset(name: string) {
+  fireEvent.press(getSheet().getByLabelText(name));
+  await advanceFrames();
+}
+
+function openPresetMenu(name: string) {
+  fireEvent(getSheet().getByLabelText(name), 'longPress');
+}
+
+async function submitName(name: string) {
+  fireEvent.changeText(screen.getByLabelText('Preset name'), name);
+  await pressButton('Save');
+}
+
+async function saveAs(name: string) {
+  await pressButton('Save as');
+  await submitName(name);
+}
+
+async function deletePreset(name: string) {
+  openPresetMenu(name);
+  await pressButton('Delete');
+  await pressButton('Delete');
+}
+
+async function renderPresetsSheet() {
+  const view = await renderPlugin();
+  await openSheet('Presets');
+  return { ...view, store: createMemoryPresetStore(view.services.fileSystem) };
+}
+
+/** The sheet is open, and the user preset "Hall Drift" is loaded. */
+async function renderSavedPreset() {
+  const view = await renderPresetsSheet();
+  await saveAs('Hall Drift');
+  return { ...view, presetId: view.instance.getLoadedPreset()!.id };
+}
+
+describe('the plugin view beside the container app', () => {
+  async function renderBothSurfaces() {
+    const services = createFakeServices();
+    const pluginServices = { ...services, audioUnit: createPluginInstance() };
+    const container = await renderContainer(
+      services,
+      <PluginRoot services={pluginServices} isVisible />
+    );
+    await layOutPlugin();
+    await openSheet('Presets');
+    return container;
+  }
+
+  it('acceptance check 2: lists a sound saved as "Hall Drift" in both', async () => {
+    const { app, openTab } = await renderBothSurfaces();
+
+    await saveAs('Hall Drift');
+    await openTab('Presets');
+
+    for (const surface of [getSheet(), app]) {
+      expect(surface.getByLabelText('User, 1 preset')).toBeOnTheScreen();
+      expect(surface.getByLabelText('Hall Drift')).toBeOnTheScreen();
+    }
+  });
+
+  it('acceptance check 3: removes a deleted preset from both', async () => {
+    const { app, openTab } = await renderBothSurfaces();
+    await saveAs('Hall Drift');
+    await openTab('Presets');
+    await openTab('Guide');
+
+    await deletePreset('Hall Drift');
+    await openTab('Presets');
+
+    for (const surface of [getSheet(), app]) {
+      expect(
+        surface.getByText('Save a sound in the effect to see it here.')
+      ).toBeOnTheScreen();
+    }
+  });
+});
+
+describe('the list', () => {
+  it('acceptance check 2: shows the modified dot when Decay turns after a load', async () => {
+    await renderPresetsSheet();
+    await selectPreset('Concert Hall');
+    await closeSheet();
+    expect(screen.queryByTestId('modified-dot')).toBeNull();
+
+    await performDrag('knob-decaySec', { translationY: -20 });
+
+    expect(screen.getByTestId('modified-dot')).toBeOnTheScreen();
+  });
+
+  it('acceptance check 3: offers Duplicate but no Delete for a factory preset', async () => {
+    await renderPresetsSheet();
+
+    openPresetMenu('Concert Hall');
+
+    expect(screen.getByLabelText(/^(Duplicate|Delete)$/)).toHaveAccessibleName(
+      'Duplicate'
+    );
+  });
+
+  it('stores the selected preset as the last used', async () => {
+    const { instance, services } = await renderPresetsSheet();
+
+    await selectPreset('Concert Hall');
+
+    expect(instance.getLoadedPreset()).toMatchObject({
+      name: 'Concert Hall',
+      id: readSettings(services.keyValueStorage).lastPresetId
+    });
+  });
+
+  it('says where to import presets', async () => {
+    await renderPresetsSheet();
+
+    expect(screen.getByText(/open the Braidlight app/)).toBeOnTheScreen();
+  });
+
+  it('has Undo in a view whose bar has no room for it', async () => {
+    await renderPlugin({ size: { width: 667, height: 170 } });
+    await openSheet('Presets');
+    await selectPreset('Concert Hall');
+
+    fireEvent.press(getSheet().getByLabelText('Undo'));
+
+    expectTitle('Woven Hall');
+  });
+});
+
+describe('the arrows', () => {
+  it('step from the last user preset to the first factory preset', async () => {
+    await renderSavedPreset();
+
+    await pressButton('Next preset');
+
+    expectTitle('Woven Hall');
+  });
+
+  it('wrap from the first preset to the last', async () => {
+    await renderPlugin();
+
+    await pressButton('Previous preset');
+
+    expectTitle('Ember Dust');
+  });
+
+  it('step back from an untitled sound to the last preset', async () => {
+    await renderPlugin({ instance: createUntitledInstance() });
+
+    await pressButton('Previous preset');
+
+    expectTitle('Ember Dust');
+  });
+});
+
+describe('saving', () => {
+  it('loads the new preset, unmodified', async () => {
+    const { instance } = await renderPresetsSheet();
+    await automateParameter(instance, 'decaySec', 6);
+
+    await saveAs('Hall Drift');
+
+    expectTitle('Hall Drift');
+  });
+
+  it('stores the base value of a parameter that an Orbit moves', async () => {
+    const { instance, store } = await renderPresetsSheet();
+    await automateParameter(instance, 'touchX', 0.25);
+    await automateParameter(instance, 'orbit1Target', 6);
+    await automateParameter(instance, 'orbit1Enabled', 1);
+    const channels = [new Float32Array(24000)];
+    instance.allocate(48000);
+    instance.render(channels, channels);
+
+    await saveAs('Hall Drift');
+
+    const { userPresets } = await store.list();
+    expect(userPresets[0]?.params.touchX).toBe(0.25);
+  });
+
+  it('overwrites a modified user preset with Save', async () => {
+    const { instance, store, presetId } = await renderSavedPreset();
+    await automateParameter(instance, 'decaySec', 6);
+
+    await pressButton('Save');
+    await pressButton('Overwrite');
+
+    expect((await store.load(presetId)).params.decaySec).toBe(6);
+  });
+
+  it('offers no Save for a modified factory preset', async () => {
+    const { instance } = await renderPresetsSheet();
+
+    await automateParameter(instance, 'decaySec', 6);
+
+    expect(screen.queryByLabelText('Save')).toBeNull();
+  });
+
+  it('shows an error beside the typed name when the store is read-only', async () => {
+    const { services } = await renderPresetsSheet();
+    services.fileSystem.isReadOnly = true;
+
+    await saveAs('Hall Drift');
+
+    expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Hall Drift')).toBeOnTheScreen();
+  });
+
+  it('stays modified after a failed overwrite', async () => {
+    const { instance, services } = await renderSavedPreset();
+    await automateParameter(instance, 'decaySec', 6);
+    services.fileSystem.isReadOnly = true;
+
+    await pressButton('Save');
+    await pressButton('Overwrite');
+    await pressButton('OK');
+
+    expectTitle('Hall Drift, modified');
+  });
+});
+
+describe('the loaded preset', () => {
+  it('becomes "Untitled", with the same sound, when it is deleted', async () => {
+    const { instance } = await renderSavedPreset();
+    const { baseValues } = instance.getSnapshot()!;
+
+    await deletePreset('Hall Drift');
+
+    expectTitle('Untitled');
+    expect(instance.getSnapshot()?.baseValues).toEqual(baseValues);
+  });
+
+  it('takes a name given on another surface and keeps its edits', async () => {
+    const view = await renderSavedPreset();
+    await automateParameter(view.instance, 'decaySec', 6);
+    await view.setVisibility(false);
+
+    await view.store.rename(view.presetId, 'Long Drift');
+    await view.setVisibility(true);
+
+    expectTitle('Long Drift, modified');
+  });
+
+  it('counts as modified once another instance overwrites it', async () => {
+    const { store, presetId, setVisibility } = await renderSavedPreset();
+    const { factoryPresets } = await store.list();
+    await setVisibility(false);
+
+    await store.overwrite(presetId, factoryPresets[1]!);
+    await setVisibility(true);
+
+    expectTitle('Hall Drift, modified');
+  });
+
+  it('is "Untitled", with the saved sound, in a host state restored after its deletion', async () => {
+    const { instance } = await renderSavedPreset();
+    const hostState = instance.getState();
+    const { baseValues } = instance.getSnapshot()!;
+    await selectPreset('Close Room');
+    await deletePreset('Hall Drift');
+
+    instance.restoreState(hostState);
+    await advanceFrames();
+
+    expectTitle('Untitled');
+    expect(instance.getSnapshot()?.baseValues).toEqual(baseValues);
+  });
+
+  it('keeps its name when it was saved after the view listed the presets', async () => {
+    const { instance, store } = await renderPresetsSheet();
+    const loadedPreset = instance.getLoadedPreset()!;
+    const { id, name } = await store.duplicate(loadedPreset.id);
+    const otherInstance = createPluginInstance();
+    otherInstance.setLoadedPreset({ ...loadedPreset, id, name });
+
+    instance.restoreState(otherInstance.getState());
+    await advanceFrames();
+
+    expectTitle('Woven Hall 2');
+  });
+});
