@@ -11,7 +11,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useSettings } from '../data/SettingsProvider';
+import { useIsMotionReduced } from './useIsMotionReduced';
 
 const SLIDE_TIMING: WithTimingConfig = {
   duration: 220,
@@ -40,8 +40,7 @@ export function useSheetMotion(
   height: number,
   onClose: () => void
 ): SheetMotion {
-  const { settings } = useSettings();
-  const timing = settings.reduceMotion ? REDUCED_MOTION_TIMING : SLIDE_TIMING;
+  const timing = useIsMotionReduced() ? REDUCED_MOTION_TIMING : SLIDE_TIMING;
   const hiddenFraction = useSharedValue(1);
 
   useEffect(() => {

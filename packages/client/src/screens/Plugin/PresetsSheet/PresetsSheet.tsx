@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLoadedPreset } from '../../../audio/useLoadedPreset';
-import { useUndoRedo } from '../../../audio/useUndoRedo';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
 import { PresetList } from '../../../components/PresetList/PresetList';
 import { usePresetActions } from '../../../components/PresetList/usePresetActions';
 import { Sheet, type SheetPlacement } from '../../../components/Sheet';
 import { SPACING } from '../../../configs/theme';
+import { UndoRedoButtons } from '../UndoRedoButtons';
 import { usePresetSaving } from './usePresetSaving';
 
 /** The width of the title, Undo, Redo, Save, Save as and Close together. */
@@ -27,7 +26,6 @@ export function PresetsSheet({
 }: PresetsSheetProps): ReactElement {
   const { t } = useTranslation();
   const { loadedPreset, loadPreset } = useLoadedPreset();
-  const { canUndo, canRedo, undo, redo } = useUndoRedo();
   const { modifiedUserPreset, promptSaveAs, writeSoundToPreset } =
     usePresetSaving();
   const { overwritePreset } = usePresetActions({
@@ -43,22 +41,7 @@ export function PresetsSheet({
       isScrollable={false}
       headerContent={
         <View style={styles.buttons}>
-          {showUndoRedo && (
-            <>
-              <IconButton
-                icon='undo'
-                label={t('common.undo')}
-                disabled={!canUndo}
-                onPress={undo}
-              />
-              <IconButton
-                icon='redo'
-                label={t('common.redo')}
-                disabled={!canRedo}
-                onPress={redo}
-              />
-            </>
-          )}
+          {showUndoRedo && <UndoRedoButtons />}
           {modifiedUserPreset && (
             <Button
               isCompact

@@ -10,7 +10,7 @@ import Animated, {
 import { getBaseValue } from '../../../audio/AudioUnitStore';
 import { useAudioUnitState } from '../../../audio/useAudioUnitState';
 import { useParameterControl } from '../../../audio/useParameterControl';
-import { useIsMotionReduced } from '../useIsMotionReduced';
+import { useIsMotionReduced } from '../../../components/useIsMotionReduced';
 import { RADII } from '../../../configs/theme';
 import { PANEL_COLORS } from '../panelColors';
 import { FieldCanvas } from './FieldCanvas';

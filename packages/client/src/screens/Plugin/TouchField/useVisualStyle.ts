@@ -2,7 +2,7 @@ import type { VisualMode } from '@braidlight/logic';
 
 import { useIsViewVisible } from '../../../audio/useAudioUnitState';
 import { useVisualMode } from '../../../audio/useVisualMode';
-import { useIsMotionReduced } from '../useIsMotionReduced';
+import { useIsMotionReduced } from '../../../components/useIsMotionReduced';
 
 export interface VisualStyle {
   /** 0 if nothing animates. */

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { useSettings } from '../../data/SettingsProvider';
+import { useSettings } from '../data/SettingsProvider';
 
 /** True if the system or the app's own setting asks for reduced motion. */
 export function useIsMotionReduced(): boolean {
