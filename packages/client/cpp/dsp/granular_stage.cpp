@@ -1,7 +1,6 @@
 #include "dsp/granular_stage.h"
 
-#include <cmath>
-#include <numbers>
+#include "dsp/crossfade.h"
 
 namespace braidlight {
 namespace {
@@ -9,10 +8,6 @@ namespace {
 /// The recording is 3 dB above the reverb while the source plays and equal to it in the tail;
 /// -1.5 dB splits the difference.
 constexpr float kGrainLevel = 0.84F;
-
-float computeEqualPowerGain(float position) {
-  return std::sin(0.5F * std::numbers::pi_v<float> * position);
-}
 
 }  // namespace
 

@@ -3,7 +3,7 @@
 #include <cmath>
 #include <numbers>
 
-#include "dsp/simd.h"
+#include "dsp/one_pole.h"
 
 namespace braidlight {
 namespace {
@@ -20,27 +20,23 @@ float computePole(double sampleRate) {
   return static_cast<float>((1.0 - warpedFrequency) / (1.0 + warpedFrequency));
 }
 
-/// Filters `samples` in place and returns the new state. The recursion
-/// `state = pole * state + (1 - pole) * input` runs four frames at a time, as a prefix sum.
-float filterChannel(MonoBlock& samples, float state, float pole, Ramp lowGain, Ramp highGain) {
-  const float poleSquared = pole * pole;
-  const Float4 polePowers = {pole, poleSquared, pole * poleSquared, poleSquared * poleSquared};
+/// Filters `samples` in place. Takes and returns the one-pole's latest four states.
+Float4 filterChannel(MonoBlock& samples, Float4 previousStates, float pole, Ramp lowGain,
+                     Ramp highGain) {
   Float4 lowGains = lowGain.getValues(0);
   Float4 highGains = highGain.getValues(0);
   for (int index = 0; index < kBlockFrameCount; index += kLaneCount) {
     const Float4 input = loadFloat4(&samples[index]);
-    Float4 states = (1.0F - pole) * input;
-    states += pole * __builtin_shufflevector(Float4{}, states, 3, 4, 5, 6);
-    states += poleSquared * __builtin_shufflevector(Float4{}, states, 2, 3, 4, 5);
-    states += polePowers * state;
-    const Float4 previous = __builtin_shufflevector(broadcastFloat4(state), states, 3, 4, 5, 6);
-    const Float4 lowBand = 0.5F * (previous + states);
+    const Float4 states = applyOnePole((1.0F - pole) * input, previousStates, pole);
+    // The mean of consecutive states adds the bilinear transform's zero at the Nyquist frequency.
+    const Float4 lowBand =
+        0.5F * (states + __builtin_shufflevector(previousStates, states, 3, 4, 5, 6));
     storeFloat4(&samples[index], lowGains * lowBand + highGains * (input - lowBand));
     lowGains += kLaneCount * lowGain.stepPerFrame;
     highGains += kLaneCount * highGain.stepPerFrame;
-    state = states[kLaneCount - 1];
+    previousStates = states;
   }
-  return state;
+  return previousStates;
 }
 
 }  // namespace
@@ -51,8 +47,8 @@ TiltFilter::TiltFilter(double sampleRate)
 void TiltFilter::reset() {
   lowGain_.reset();
   highGain_.reset();
-  leftState_ = 0.0F;
-  rightState_ = 0.0F;
+  leftStates_ = Float4{};
+  rightStates_ = Float4{};
 }
 
 void TiltFilter::process(StereoBlock& block, float tilt) {
@@ -63,8 +59,8 @@ void TiltFilter::process(StereoBlock& block, float tilt) {
   highGain_.setTarget(lowTarget * gainRatio);
   const Ramp lowGain = lowGain_.advanceBlock();
   const Ramp highGain = highGain_.advanceBlock();
-  leftState_ = filterChannel(block.left, leftState_, pole_, lowGain, highGain);
-  rightState_ = filterChannel(block.right, rightState_, pole_, lowGain, highGain);
+  leftStates_ = filterChannel(block.left, leftStates_, pole_, lowGain, highGain);
+  rightStates_ = filterChannel(block.right, rightStates_, pole_, lowGain, highGain);
 }
 
 }  // namespace braidlight

@@ -1,6 +1,7 @@
 #pragma once
 
 #include "dsp/audio_block.h"
+#include "dsp/simd.h"
 #include "dsp/smoothed_value.h"
 
 namespace braidlight {
@@ -22,8 +23,8 @@ class TiltFilter {
   float pole_;
   SmoothedValue lowGain_;
   SmoothedValue highGain_;
-  float leftState_ = 0.0F;
-  float rightState_ = 0.0F;
+  Float4 leftStates_{};
+  Float4 rightStates_{};
 };
 
 }  // namespace braidlight
