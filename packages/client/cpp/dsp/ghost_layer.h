@@ -9,8 +9,8 @@ namespace braidlight {
 /// Adds one pitch-shifted copy of a signal to that signal.
 class GhostLayer {
  public:
-  /// An upper bound on the age of the input that the copy plays, from 22.05 to 192 kHz.
-  static constexpr double kMaxDelaySec = 0.2;
+  /// An upper bound on the age of the input that the copy plays, at 8 kHz. At 48 kHz it is 0.13 s.
+  static constexpr double kMaxDelaySec = 0.4;
 
   /// Allocates all memory. Not on the render thread.
   explicit GhostLayer(double sampleRate);

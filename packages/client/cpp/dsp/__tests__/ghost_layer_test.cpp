@@ -57,13 +57,13 @@ TEST(GhostLayerTest, ChangesAmountAndIntervalWithoutClicks) {
 }
 
 TEST(GhostLayerTest, IsSilentAfterMaxDelay) {
-  for (const double sampleRate : {22050.0, 48000.0, 192000.0}) {
+  for (const double sampleRate : {8000.0, 48000.0, 384000.0}) {
     for (const float semitones : {-12.0F, -1.0F, 1.0F, 12.0F}) {
       GhostLayer ghost(sampleRate);
 
-      const Signal output = addGhost(ghost, createNoise(0.3, 0.4, sampleRate), 1.0F, semitones);
+      const Signal output = addGhost(ghost, createNoise(0.3, 0.6, sampleRate), 1.0F, semitones);
 
-      EXPECT_EQ(measurePeak(output.sliceLeft(0.3 + GhostLayer::kMaxDelaySec, 0.7)), 0.0F);
+      EXPECT_EQ(measurePeak(output.sliceLeft(0.3 + GhostLayer::kMaxDelaySec, 0.9)), 0.0F);
     }
   }
 }
