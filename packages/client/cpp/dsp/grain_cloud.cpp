@@ -14,9 +14,11 @@ constexpr std::uint64_t kRandomSeed = 0x6772'6169'6E73;
 constexpr float kMinDurationSec = 0.005F;
 constexpr float kMaxDurationSec = 0.5F;
 /// Overlap is linear in duration. That gives 100 separate grains per second at 5 ms, a flutter of
-/// 27 per second at 50 ms, and a cloud whose power varies by less than 1 dB at 500 ms.
+/// 27 per second at 50 ms, and a continuous cloud at 500 ms.
 constexpr float kMinOverlap = 0.5F;
 constexpr float kMaxOverlap = 10.0F;
+/// Gain stops rising below this overlap: 5 ms grains lose 1.5 dB, and reach the limiter less often.
+constexpr float kMinCompensatedOverlap = 0.7F;
 /// Onset intervals vary by 40 %, which keeps the grain rate from being heard as a pitch.
 constexpr float kOnsetJitter = 0.4F;
 /// Jitter alone rarely leaves the active count this far below the overlap.
@@ -123,7 +125,7 @@ GrainCloud::Settings GrainCloud::computeSettings(float size) const {
       .phasePerFrame = kWindowPhaseSpan / (durationSec * sampleRate_),
       .overlap = overlap,
       // Grains are uncorrelated, so their powers add.
-      .grainGain = 1.0F / std::sqrt(overlap * kWindowMeanSquare),
+      .grainGain = 1.0F / std::sqrt(std::max(overlap, kMinCompensatedOverlap) * kWindowMeanSquare),
       .maxStartDelayFrameCount =
           (kBaseStartDelaySec + kStartDelayPerDuration * durationSec) * sampleRate_,
   };

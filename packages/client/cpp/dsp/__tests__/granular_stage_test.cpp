@@ -64,7 +64,8 @@ TEST(GranularStageTest, KeepsLevelOfTailAtEveryAmountAndDuration) {
     for (const float touchX : {0.0F, 0.5F, 1.0F}) {
       const Signal output = processTail(reverb, {.amount = amount, .touchX = touchX});
 
-      EXPECT_NEAR(measureLevelDb(output.sliceLeft(1.0, 2.0)), 0.0, 2.0) << amount << ", " << touchX;
+      EXPECT_NEAR(measureLevelDb(output.sliceLeft(1.0, 2.0)), -1.5, 2.0)
+          << amount << ", " << touchX;
     }
   }
 }
