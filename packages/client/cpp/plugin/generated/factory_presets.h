@@ -17,7 +17,7 @@ struct FactoryPreset {
 
 inline constexpr std::array<FactoryPreset, 17> kFactoryPresets{{
     {"6adb39aa-9cd9-4100-b3aa-d4774c645d10", "Woven Hall", VisualMode::kExpressive,
-     {0.3f, 0.6f, 2.8f, 0.25f, 10.0f, 0.3f, 0.7f, 0.6f, 0.0f, 12.0f, 80.0f, 20000.0f, 0.0f, 0.0f, 0.2f, 4.0f, 0.25f, 6.0f, 0.0f, 0.0f, 0.2f, 4.0f, 0.25f, 7.0f}},
+     {0.34f, 0.7f, 3.5f, 0.5f, 20.0f, 0.28f, 0.7f, 0.5f, 0.0f, 12.0f, 50.0f, 12000.0f, 0.0f, 0.0f, 0.2f, 4.0f, 0.25f, 6.0f, 0.0f, 0.0f, 0.2f, 4.0f, 0.25f, 7.0f}},
     {"16906fbd-255d-4392-8bad-09f402aab941", "Close Room", VisualMode::kExpressive,
      {0.24f, 0.08f, 0.4f, 0.45f, 0.0f, 0.0f, 0.45f, 0.5f, 0.0f, 12.0f, 70.0f, 14000.0f, 0.0f, 0.0f, 0.2f, 4.0f, 0.25f, 6.0f, 0.0f, 0.0f, 0.2f, 4.0f, 0.25f, 7.0f}},
     {"4a39824f-df83-47a5-b7f8-33d157b27477", "Drum Chamber", VisualMode::kExpressive,
@@ -27,7 +27,7 @@ inline constexpr std::array<FactoryPreset, 17> kFactoryPresets{{
     {"fc244427-ac61-4fc3-92eb-94873ddd6b88", "Concert Hall", VisualMode::kExpressive,
      {0.32f, 0.6f, 2.3f, 0.5f, 0.0f, 0.0f, 0.75f, 0.5f, 0.0f, 12.0f, 20.0f, 11000.0f, 0.0f, 0.0f, 0.2f, 4.0f, 0.25f, 6.0f, 0.0f, 0.0f, 0.2f, 4.0f, 0.25f, 7.0f}},
     {"fb409bea-5fc9-4f1c-a9ad-2fd04bb5e995", "Stone Chapel", VisualMode::kExpressive,
-     {0.38f, 0.48f, 4.8f, 0.38f, 28.0f, 0.0f, 0.75f, 0.5f, 0.0f, 12.0f, 70.0f, 9000.0f, 0.0f, 0.0f, 0.2f, 4.0f, 0.25f, 6.0f, 0.0f, 0.0f, 0.2f, 4.0f, 0.25f, 7.0f}},
+     {0.36f, 0.48f, 5.0f, 0.28f, 28.0f, 0.0f, 0.75f, 0.5f, 0.0f, 12.0f, 70.0f, 9000.0f, 0.0f, 0.0f, 0.2f, 4.0f, 0.25f, 6.0f, 0.0f, 0.0f, 0.2f, 4.0f, 0.25f, 7.0f}},
     {"023c16fe-e1f7-494b-9e00-e80d219e46d8", "Velvet Vault", VisualMode::kExpressive,
      {0.42f, 0.85f, 7.0f, 0.9f, 40.0f, 0.0f, 0.85f, 0.35f, 0.0f, 12.0f, 40.0f, 3200.0f, 0.0f, 0.0f, 0.2f, 4.0f, 0.25f, 6.0f, 0.0f, 0.0f, 0.2f, 4.0f, 0.25f, 7.0f}},
     {"f65fde81-9093-40f4-9c54-218f020614d5", "High Cathedral", VisualMode::kExpressive,
@@ -37,7 +37,7 @@ inline constexpr std::array<FactoryPreset, 17> kFactoryPresets{{
     {"41e3307f-a592-4682-9d94-daeb105e0301", "Slow Aurora", VisualMode::kExpressive,
      {0.52f, 0.8f, 8.4f, 0.3f, 40.0f, 0.55f, 0.78f, 0.55f, 0.35f, 7.0f, 80.0f, 16000.0f, 1.0f, 0.0f, 0.12f, 4.0f, 0.2f, 6.0f, 1.0f, 0.0f, 0.07f, 4.0f, 0.35f, 7.0f}},
     {"c8731ac8-af88-4c9f-97f9-f2fc9b4f31de", "Glass Rain", VisualMode::kExpressive,
-     {0.5f, 0.7f, 6.0f, 0.16f, 60.0f, 0.7f, 0.25f, 0.85f, 0.6f, 12.0f, 200.0f, 20000.0f, 1.0f, 0.0f, 1.6f, 4.0f, 0.2f, 6.0f, 1.0f, 0.0f, 0.4f, 4.0f, 0.15f, 7.0f}},
+     {0.48f, 0.7f, 6.0f, 0.16f, 90.0f, 0.65f, 0.25f, 0.85f, 0.55f, 12.0f, 200.0f, 16000.0f, 1.0f, 0.0f, 1.6f, 4.0f, 0.2f, 6.0f, 1.0f, 0.0f, 0.4f, 4.0f, 0.15f, 7.0f}},
     {"37d54af5-1346-4d4e-8138-6b493d8fb32d", "Undertow", VisualMode::kExpressive,
      {0.42f, 0.95f, 32.0f, 0.7f, 30.0f, 0.4f, 0.95f, 0.12f, 0.65f, -12.0f, 55.0f, 5000.0f, 1.0f, 0.0f, 0.05f, 4.0f, 0.2f, 8.0f, 0.0f, 0.0f, 0.2f, 4.0f, 0.25f, 7.0f}},
     {"e287a774-cf26-4193-9b00-29364b13ac69", "Paper Moths", VisualMode::kExpressive,
