@@ -3,6 +3,7 @@ cmake_minimum_required(VERSION 3.20)
 project(braidlight_addon LANGUAGES CXX)
 
 set(NODE_API_INCLUDE_DIRS "" CACHE STRING "The headers of node-api-headers and node-addon-api")
+set(CMAKE_UNITY_BUILD ON)
 
 add_subdirectory(../../packages/client/cpp engine EXCLUDE_FROM_ALL)
 
@@ -11,9 +12,8 @@ target_link_libraries(braidlight_addon PRIVATE braidlight_engine)
 target_include_directories(braidlight_addon SYSTEM PRIVATE ${NODE_API_INCLUDE_DIRS})
 target_compile_definitions(braidlight_addon PRIVATE NAPI_VERSION=8 NAPI_CPP_EXCEPTIONS)
 target_compile_options(braidlight_addon PRIVATE -Wall -Wextra)
-# A unity build parses napi.h once.
 set_target_properties(braidlight_addon PROPERTIES
-  OUTPUT_NAME braidlight PREFIX "" SUFFIX .node CXX_VISIBILITY_PRESET hidden UNITY_BUILD ON)
+  OUTPUT_NAME braidlight PREFIX "" SUFFIX .node CXX_VISIBILITY_PRESET hidden)
 
 # The Node executable provides the Node-API symbols when it loads the addon.
 if(APPLE)

@@ -12,16 +12,23 @@ set(CMAKE_CXX_VISIBILITY_PRESET hidden)
 set(CMAKE_POSITION_INDEPENDENT_CODE ON)
 add_compile_options(-Wall -Wextra)
 
-file(GLOB engine_sources CONFIGURE_DEPENDS dsp/*.cpp plugin/*.cpp)
-add_library(braidlight_engine STATIC ${engine_sources})
+file(GLOB dsp_sources CONFIGURE_DEPENDS dsp/*.cpp)
+file(GLOB plugin_sources CONFIGURE_DEPENDS plugin/*.cpp)
+add_library(braidlight_engine STATIC ${dsp_sources} ${plugin_sources})
 target_include_directories(braidlight_engine PUBLIC ${CMAKE_CURRENT_SOURCE_DIR})
 target_compile_features(braidlight_engine PUBLIC cxx_std_20)
 # The block loops are vectorized only when optimized, so every build type uses -O3.
 target_compile_options(braidlight_engine PRIVATE -O3)
 
-if(EXISTS ${CMAKE_CURRENT_SOURCE_DIR}/bench/CMakeLists.txt)
-  add_subdirectory(bench EXCLUDE_FROM_ALL)
+# Parsing the standard headers takes most of a cold build. With CMAKE_UNITY_BUILD on, they are
+# precompiled for dsp/, and plugin/ is one translation unit.
+if(CMAKE_UNITY_BUILD)
+  target_precompile_headers(braidlight_engine PRIVATE <algorithm> <array> <cmath> <span> <vector>)
+  set_target_properties(braidlight_engine PROPERTIES UNITY_BUILD_MODE GROUP)
+  set_source_files_properties(${plugin_sources} PROPERTIES UNITY_GROUP plugin)
 endif()
+
+add_subdirectory(bench EXCLUDE_FROM_ALL)
 
 if(BRAIDLIGHT_BUILD_TESTS)
   # GoogleTest is built from source, so that it matches the sanitizers and the target CPU.

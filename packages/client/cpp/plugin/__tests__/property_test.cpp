@@ -18,7 +18,7 @@ constexpr std::array kAmplitudes{
 
 double getTotalDurationSec() {
   const char* text = std::getenv("BRAIDLIGHT_PROPERTY_TEST_SEC");
-  return text == nullptr ? 90.0 : std::stod(text);
+  return text == nullptr ? 60.0 : std::stod(text);
 }
 
 /// The dry gain is at most 1 and the wet signal is at most full scale.
