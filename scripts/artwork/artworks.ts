@@ -27,7 +27,7 @@ export const ARTWORKS: Record<string, Artwork> = {
     width: 1600,
     height: 1600,
     format: 'jpeg',
-    layers: [createHallLayer({ vanishingPoint: [0.5, 1], exposure: 0.85 })]
+    layers: [createHallLayer({ vanishingPoint: [0.5, 1.1], exposure: 0.85 })]
   },
   // The braid stays in the upper two thirds, which leaves the lower left corner for a title.
   'assets/artwork/hero.jpg': {

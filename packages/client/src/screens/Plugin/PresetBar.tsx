@@ -20,7 +20,7 @@ const CHEVRON_SIZE = 14;
 /** Everything in the bar but the name. */
 const CONTROLS_WIDTH =
   2 * MIN_TOUCH_TARGET + MODIFIED_DOT_SIZE + CHEVRON_SIZE + 2 * SPACING.xs;
-/** The mean advance of the heading font over the factory presets' names, in points. */
+/** Half an em of the heading font, in points. A name that still does not fit is truncated. */
 const MEAN_CHARACTER_WIDTH = 8;
 
 interface PresetBarProps {

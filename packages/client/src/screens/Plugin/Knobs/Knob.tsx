@@ -1,4 +1,3 @@
-import { clamp } from '@braidlight/logic';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -35,7 +34,15 @@ export function Knob({
   const pressStyle = useAnimatedStyle(() => ({
     opacity: isPressed.get() ? 1 : 0
   }));
-  const { centerX, centerY, radius, labelTop, labelHeight } = dial;
+  const {
+    centerX,
+    centerY,
+    radius,
+    readoutFontSize,
+    labelTop,
+    labelHeight,
+    labelFontSize
+  } = dial;
   const faceStyle = convertFrameToStyle(
     createSquare(centerX - radius, centerY - radius, 2 * radius)
   );
@@ -59,10 +66,7 @@ export function Knob({
             <ValueReadout
               parameter={control.parameter}
               position={control.position}
-              style={[
-                styles.readout,
-                { fontSize: clamp(Math.round(radius * 0.43), 11, 22) }
-              ]}
+              style={[styles.readout, { fontSize: readoutFontSize }]}
             />
           </View>
           <View
@@ -73,10 +77,7 @@ export function Knob({
             <AppText
               variant='label'
               numberOfLines={1}
-              style={[
-                styles.label,
-                { fontSize: Math.round(0.75 * labelHeight) }
-              ]}>
+              style={[styles.label, { fontSize: labelFontSize }]}>
               {t(`knobs.labels.${parameterKey}`)}
             </AppText>
           </View>

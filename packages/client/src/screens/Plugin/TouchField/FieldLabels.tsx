@@ -2,18 +2,22 @@ import { formatParameterValue, PARAMETERS_BY_KEY } from '@braidlight/logic';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
 
-import { useLiveValues } from '../../../audio/useLiveValues';
-import { AnimatedText } from '../../../components/AnimatedText';
 import { AppText } from '../../../components/AppText';
 import { RADII, SPACING } from '../../../configs/theme';
 import { PANEL_COLORS } from '../panelColors';
+import { FieldReadout } from './FieldReadout';
 
-const { touchX: SIZE_PARAMETER, touchY: COLOR_PARAMETER } = PARAMETERS_BY_KEY;
-/** A smaller field has room for the readout and the hint, but not for the axis labels. */
+/** A smaller field has room for the readout and a short hint, but not for the axis labels. */
 const MIN_LABELED_SIDE_LENGTH = 200;
-const LARGE_SIDE_LENGTH = 480;
+
+/** At 10 pt, the longest readout fits the smallest field. */
+function getFontSize(sideLength: number): number {
+  if (sideLength < 120) {
+    return 10;
+  }
+  return sideLength < 480 ? 12 : 15;
+}
 
 interface FieldLabelsProps {
   sideLength: number;
@@ -28,13 +32,9 @@ export function FieldLabels({
   isGrainOff
 }: FieldLabelsProps): ReactElement {
   const { t } = useTranslation();
-  const { touchX, touchY } = useLiveValues().basePositions;
-  const readout = useDerivedValue(() => {
-    const sizeText = formatParameterValue(SIZE_PARAMETER, touchX.get());
-    return `${sizeText} · ${formatParameterValue(COLOR_PARAMETER, touchY.get())}`;
-  });
   const hasAxisLabels = sideLength * scale >= MIN_LABELED_SIDE_LENGTH;
-  const fontSize = (sideLength < LARGE_SIDE_LENGTH ? 12 : 15) / scale;
+  const fontSize = getFontSize(sideLength * scale) / scale;
+  const padding = (hasAxisLabels ? 1 : 0.7) * fontSize;
 
   function renderAxisLabel(text: string): ReactElement | null {
     return hasAxisLabels ? (
@@ -48,15 +48,11 @@ export function FieldLabels({
     <View
       style={[
         styles.overlay,
-        { paddingHorizontal: fontSize, paddingVertical: 0.7 * fontSize }
+        { paddingHorizontal: padding, paddingVertical: 0.7 * padding }
       ]}>
       <View aria-hidden style={styles.row}>
         {renderAxisLabel(t('field.bright'))}
-        <AnimatedText
-          testID='readout-field'
-          text={readout}
-          style={[styles.readout, { fontSize }]}
-        />
+        <FieldReadout sideLength={sideLength} fontSize={fontSize} />
       </View>
       <View>
         {isGrainOff && (
@@ -66,16 +62,18 @@ export function FieldLabels({
               hasAxisLabels && styles.raisedHint,
               { fontSize }
             ]}>
-            {t('field.grainOffHint')}
+            {t(
+              hasAxisLabels ? 'field.grainOffHint' : 'field.shortGrainOffHint'
+            )}
           </AppText>
         )}
         <View aria-hidden style={styles.row}>
           {renderAxisLabel(
             t('field.darkAndShortest', {
-              size: formatParameterValue(SIZE_PARAMETER, 0)
+              size: formatParameterValue(PARAMETERS_BY_KEY.touchX, 0)
             })
           )}
-          {renderAxisLabel(formatParameterValue(SIZE_PARAMETER, 1))}
+          {renderAxisLabel(formatParameterValue(PARAMETERS_BY_KEY.touchX, 1))}
         </View>
       </View>
     </View>
@@ -93,7 +91,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none'
   },
   row: { flexDirection: 'row', justifyContent: 'space-between' },
-  readout: { flex: 1, minWidth: 0, textAlign: 'right' },
   hint: { textAlign: 'center' },
   raisedHint: { marginBottom: SPACING.lg }
 });

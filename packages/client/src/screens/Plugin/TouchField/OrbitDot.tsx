@@ -67,7 +67,7 @@ export function OrbitDot({
         />
       )}
       {hasTrail && (
-        <OrbitTrail key={target} center={center} width={1.8 * radius} />
+        <OrbitTrail key={sideLength} center={center} radius={0.8 * radius} />
       )}
       <Circle c={center} r={radius + 1.25} color={PANEL_COLORS.fieldSurface} />
       <Circle c={center} r={radius} color={ORBIT_COLORS[orbitIndex]} />

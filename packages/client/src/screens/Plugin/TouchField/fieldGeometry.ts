@@ -38,23 +38,3 @@ export function convertPointToTouch(
   const travel = sideLength - 2 * inset;
   return { touchX: (x - inset) / travel, touchY: 1 - (y - inset) / travel };
 }
-
-/** Returns the outline of a band along `points` that narrows from `startWidth` to 0. */
-export function computeTaperedOutline(
-  points: readonly Point[],
-  startWidth: number
-): Point[] {
-  'worklet';
-  const leftSide: Point[] = [];
-  const rightSide: Point[] = [];
-  points.forEach((point, index) => {
-    const nextPoint = points[index + 1] ?? point;
-    const angle = Math.atan2(nextPoint.y - point.y, nextPoint.x - point.x);
-    const halfWidth = (startWidth / 2) * (1 - (index + 1) / points.length);
-    const offsetX = halfWidth * Math.sin(angle);
-    const offsetY = halfWidth * Math.cos(angle);
-    leftSide.push({ x: point.x + offsetX, y: point.y - offsetY });
-    rightSide.push({ x: point.x - offsetX, y: point.y + offsetY });
-  });
-  return leftSide.concat(rightSide.reverse());
-}

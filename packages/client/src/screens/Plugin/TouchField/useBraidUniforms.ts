@@ -92,18 +92,18 @@ export function useBraidUniforms(
       size: [sideLength, sideLength],
       pixelSize,
       focus: [fragmentSize, 0.5 + 0.8 * verticalOffset],
-      cycleCount: 2.7 * 0.36 ** fragmentSize,
+      cycleCount: 3 * 0.42 ** fragmentSize,
       // The braid narrows toward the top and bottom edges, so that it stays inside the field.
       amplitude:
-        (0.18 + 0.08 * motionDepth * level) * (1 - 2 * verticalOffset ** 2),
+        (0.19 + 0.08 * motionDepth * level) * (1 - 2 * verticalOffset ** 2),
       ribbonWidth: 0.44 * ribbonScale,
       strandCount: Math.round(clamp(sideLength / 20, 8, 24) * ribbonScale),
       strandWidth: clamp(sideLength / 500, 0.7, 1.1),
       brightness: 1.5 + 2.6 * fragmentColor,
       phase,
       orbitOffsets: [
-        0.7 * motionDepth * orbit1Output,
-        0.7 * motionDepth * orbit2Output
+        0.45 * motionDepth * orbit1Output,
+        0.45 * motionDepth * orbit2Output
       ]
     };
   });

@@ -7,8 +7,6 @@ import {
 
 /** Lets a display frame that arrives slightly early count as due. */
 const FRAME_JITTER_SEC = 0.002;
-/** Limits the step after a stall, so that an animation resumes without a jump. */
-const MAX_STEP_SEC = 0.1;
 
 /** @worklet */
 type FrameListener = (elapsedSec: number) => void;
@@ -30,7 +28,7 @@ export function useThrottledFrames(
       const isDue = elapsedSec + FRAME_JITTER_SEC >= 1 / frameRateHz;
       pendingSec.set(isDue ? 0 : elapsedSec);
       if (isDue) {
-        onFrame(Math.min(elapsedSec, MAX_STEP_SEC));
+        onFrame(elapsedSec);
       }
     },
     [frameRateHz, onFrame, pendingSec]

@@ -1,6 +1,6 @@
 import { clamp } from '@braidlight/logic';
 
-import { MIN_TOUCH_TARGET } from '../../../configs/theme';
+import { MIN_TOUCH_TARGET, SPACING } from '../../../configs/theme';
 import { getRightEdge, type Frame } from './frame';
 
 /** Two arrows and a name of about ten characters. */
@@ -43,12 +43,12 @@ export function computeHeaderLayout(
     MIN_PRESET_BAR_WIDTH_WITH_WORDMARK;
 
   const wordmarkWidth = hasWordmark ? WORDMARK_WIDTH : 0;
-  const undoRedoWidth = hasUndoRedo ? UNDO_REDO_WIDTH : 0;
+  const trailingWidth = hasUndoRedo ? UNDO_REDO_WIDTH : SPACING.xs;
   const presetBar = {
     ...header,
     x: header.x + wordmarkWidth,
     width: Math.min(
-      availableWidth - wordmarkWidth - undoRedoWidth,
+      availableWidth - wordmarkWidth - trailingWidth,
       MAX_PRESET_BAR_WIDTH
     )
   };
@@ -56,7 +56,7 @@ export function computeHeaderLayout(
     wordmark: hasWordmark ? { ...header, width: wordmarkWidth } : null,
     presetBar,
     undoRedo: hasUndoRedo
-      ? { ...header, x: getRightEdge(presetBar), width: undoRedoWidth }
+      ? { ...header, x: getRightEdge(presetBar), width: UNDO_REDO_WIDTH }
       : null,
     toolbar: footer ?? {
       ...header,

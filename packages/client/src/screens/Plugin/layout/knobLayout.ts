@@ -17,10 +17,10 @@ export type KnobKey = (typeof KNOB_KEYS)[number];
 
 /** The smallest dial whose face holds "250 ms" at 11 pt. */
 const MIN_DIAL_RADIUS = 22;
-const MAX_DIAL_RADIUS = 64;
+const MAX_DIAL_RADIUS = 60;
 /** Each point of radius above the minimum needs this much more room, for the label and the spacing. */
-const CELL_WIDTH_PER_RADIUS = 2.3;
-const CELL_HEIGHT_PER_RADIUS = 2.9;
+const CELL_WIDTH_PER_RADIUS = 2.8;
+const CELL_HEIGHT_PER_RADIUS = 3.15;
 const MIN_CELL_SIZE: Size = { width: 56, height: 62 };
 /** Limits the spacing, so that the knobs read as one group in a large area. */
 const MAX_CELL_WIDTH_IN_RADII = 5;
@@ -48,8 +48,10 @@ export interface DialLayout {
   /** Of the value arc. */
   radius: number;
   modulationRadius: number;
+  readoutFontSize: number;
   labelTop: number;
   labelHeight: number;
+  labelFontSize: number;
 }
 
 /** Frames are relative to the knobs' area. */
@@ -72,9 +74,10 @@ function computeDialRadius(
   return Math.min(MIN_DIAL_RADIUS + extraRadius, MAX_DIAL_RADIUS);
 }
 
+/** From the smallest dial to the largest, the readout grows from 11 to 22 pt and the label from 11 to 15 pt. */
 function computeDialLayout(cell: Size, radius: number): DialLayout {
   const modulationRadius = radius + clamp(radius * 0.19, 4, 10);
-  const labelHeight = clamp(radius * 0.46, 15, 20);
+  const labelHeight = clamp(10 + radius * 0.2, 15, 20);
   // The label of a small dial moves up into the opening of the arc.
   const labelOffset = 1.12 * radius - 5;
   const centerY =
@@ -84,8 +87,10 @@ function computeDialLayout(cell: Size, radius: number): DialLayout {
     centerY,
     radius,
     modulationRadius,
+    readoutFontSize: Math.round(4.5 + 0.29 * radius),
     labelTop: centerY + labelOffset,
-    labelHeight
+    labelHeight,
+    labelFontSize: Math.round(0.75 * labelHeight)
   };
 }
 

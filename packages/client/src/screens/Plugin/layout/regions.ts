@@ -60,7 +60,7 @@ function computeTallRegions(size: Size, margin: number): Regions {
   const footer = createFooter(size, margin);
   const top = getBottomEdge(header) + margin;
   const bodyHeight = footer.y - top - margin;
-  const knobsRatio = size.width < SINGLE_KNOB_ROW_WIDTH ? 0.35 : 0.15;
+  const knobsRatio = size.width < SINGLE_KNOB_ROW_WIDTH ? 0.37 : 0.15;
   const knobsHeight = Math.max(
     Math.round(bodyHeight * knobsRatio),
     MIN_KNOBS_HEIGHT
