@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Pressable,
@@ -11,6 +11,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { RADII, SPACING } from '../configs/theme';
+import { layoutStyles } from '../theme/layoutStyles';
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -50,6 +51,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const scrollRef = useRef<ScrollView>(null);
   const { hiddenFraction, dragGesture, dismissSheet } = useSheetMotion(
     height,
     onClose
@@ -93,13 +95,13 @@ export function Sheet({
             <View
               style={[styles.grabber, { backgroundColor: colors.border }]}
             />
-            <View style={styles.header}>
+            <View style={[layoutStyles.readableColumn, styles.header]}>
               {!isTitleHidden && (
                 <AppText role='heading' variant='title' style={styles.title}>
                   {title}
                 </AppText>
               )}
-              <View style={styles.headerContent}>{headerContent}</View>
+              <View style={layoutStyles.fill}>{headerContent}</View>
               <IconButton
                 icon='x'
                 label={t('common.close')}
@@ -110,9 +112,14 @@ export function Sheet({
         </GestureDetector>
         {isScrollable ? (
           <ScrollView
+            ref={scrollRef}
+            onLayout={() => scrollRef.current?.flashScrollIndicators()}
             alwaysBounceVertical={false}
             indicatorStyle='white'
-            contentContainerStyle={styles.content}>
+            contentContainerStyle={[
+              layoutStyles.readableColumn,
+              styles.content
+            ]}>
             {children}
           </ScrollView>
         ) : (
@@ -142,14 +149,9 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
     paddingBottom: 2
   },
   title: { marginRight: SPACING.md },
-  headerContent: { flex: 1 },
-  content: {
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.md
-  }
+  content: { paddingBottom: SPACING.md }
 });

@@ -1,5 +1,5 @@
 import { PARAMETERS_BY_KEY, type ParameterKey } from '@braidlight/logic';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,25 +16,26 @@ import type { MappingEditor } from './useMappingEditor';
 interface MappingRowProps {
   paramKey: ParameterKey;
   editor: MappingEditor;
-  isExpanded: boolean;
-  onToggleExpanded: () => void;
 }
 
 export function MappingRow({
   paramKey,
-  editor,
-  isExpanded,
-  onToggleExpanded
+  editor
 }: MappingRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const [isExpanded, setIsExpanded] = useState(false);
   const name = t(`parameters.${paramKey}`);
   const mapping = editor.mappings.find((entry) => entry.paramKey === paramKey);
-  const isListening = editor.listeningKey === paramKey;
-  const hasTimedOut = editor.timedOutKey === paramKey;
+  const isLearnTarget = editor.learnKey === paramKey;
+  const isListening = isLearnTarget && editor.isListening;
+  const hasTimedOut = isLearnTarget && editor.hasTimedOut;
   const acceptsPads = PARAMETERS_BY_KEY[paramKey].scale === 'boolean';
   const prompt = t(acceptsPads ? 'midiSheet.padPrompt' : 'midiSheet.prompt');
   useAnnouncement(isListening ? prompt : null);
+  useAnnouncement(
+    isLearnTarget && mapping ? describeControl(t, mapping) : null
+  );
   useAnnouncement(hasTimedOut ? t('midiSheet.timedOut') : null);
 
   function renderButton(
@@ -69,7 +70,10 @@ export function MappingRow({
           <MappingSummary
             name={name}
             status={describeControl(t, mapping)}
-            disclosure={{ isExpanded, onToggle: onToggleExpanded }}
+            disclosure={{
+              isExpanded,
+              onToggle: () => setIsExpanded(!isExpanded)
+            }}
           />
           {renderButton('clear', () => editor.clearMapping(paramKey))}
         </>

@@ -1,10 +1,5 @@
-import {
-  PARAM_KEYS,
-  PARAMETERS,
-  PRESET_VALUE_COUNT,
-  type ParameterKey
-} from '@braidlight/logic';
-import { useState, type ReactElement } from 'react';
+import { PARAM_KEYS, PARAMETERS, PRESET_VALUE_COUNT } from '@braidlight/logic';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -37,13 +32,13 @@ const GROUPS = [
 
 export function MidiSheet(placement: SheetPlacement): ReactElement {
   const { t } = useTranslation();
-  const [expandedKey, setExpandedKey] = useState<ParameterKey | null>(null);
-  const editor = useMappingEditor(({ paramKey }) => setExpandedKey(paramKey));
+  const editor = useMappingEditor();
+  const isBesideField = placement.frame.x > 0;
 
   return (
     <Sheet
       {...placement}
-      isDimmed
+      isDimmed={!isBesideField}
       title={t('midiSheet.title')}
       headerContent={<LastControl />}>
       {editor.mappings.length === 0 && (
@@ -58,15 +53,7 @@ export function MidiSheet(placement: SheetPlacement): ReactElement {
           {titleKey && <SectionTitle>{t(titleKey)}</SectionTitle>}
           <Card>
             {paramKeys.map((paramKey) => (
-              <MappingRow
-                key={paramKey}
-                paramKey={paramKey}
-                editor={editor}
-                isExpanded={paramKey === expandedKey}
-                onToggleExpanded={() =>
-                  setExpandedKey(paramKey === expandedKey ? null : paramKey)
-                }
-              />
+              <MappingRow key={paramKey} paramKey={paramKey} editor={editor} />
             ))}
           </Card>
         </View>

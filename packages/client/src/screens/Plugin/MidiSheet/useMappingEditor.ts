@@ -27,11 +27,11 @@ export type MappingChanges = Partial<
 
 export interface MappingEditor {
   mappings: readonly MidiMapping[];
-  /** The parameter that is waiting for a control. */
-  listeningKey: ParameterKey | null;
+  /** The parameter of the latest Learn, which the next three fields describe. */
+  learnKey: ParameterKey | null;
+  isListening: boolean;
+  hasTimedOut: boolean;
   remainingSec: number;
-  /** The parameter whose Learn has just timed out. */
-  timedOutKey: ParameterKey | null;
   startLearn: (paramKey: ParameterKey) => void;
   cancelLearn: () => void;
   editMapping: (paramKey: ParameterKey, changes: MappingChanges) => void;
@@ -39,9 +39,7 @@ export interface MappingEditor {
 }
 
 /** Connects the Learn machine to the instance, the stored mappings and the dialogs. */
-export function useMappingEditor(
-  onMappingSaved: (mapping: MidiMapping) => void
-): MappingEditor {
+export function useMappingEditor(): MappingEditor {
   const { t } = useTranslation();
   const { createUuid } = useCommonServices();
   const { store } = useAudioUnitConnection();
@@ -85,10 +83,8 @@ export function useMappingEditor(
           }),
           confirmLabel: t('midiSheet.reassign.confirm')
         }),
-      saveMapping: (mapping) => {
-        applyUpdate((stored) => assignMidiMapping(stored, mapping));
-        onMappingSaved(mapping);
-      }
+      saveMapping: (mapping) =>
+        applyUpdate((stored) => assignMidiMapping(stored, mapping))
     }
   });
 
@@ -98,12 +94,12 @@ export function useMappingEditor(
     }
   }, [isVisible, send]);
 
-  const { paramKey: learnKey, remainingSec } = state.context;
   return {
     mappings,
-    listeningKey: state.matches({ armed: 'listening' }) ? learnKey : null,
-    remainingSec,
-    timedOutKey: state.matches('timedOut') ? learnKey : null,
+    learnKey: state.context.paramKey,
+    isListening: state.matches({ armed: 'listening' }),
+    hasTimedOut: state.matches('timedOut'),
+    remainingSec: state.context.remainingSec,
     startLearn: (paramKey) => send({ type: 'learn', paramKey }),
     cancelLearn: () => send({ type: 'cancel' }),
     editMapping: (key, changes) => {

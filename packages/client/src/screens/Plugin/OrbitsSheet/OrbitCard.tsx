@@ -19,9 +19,13 @@ import { useOrbitChoice } from './useOrbitChoice';
 
 interface OrbitCardProps {
   orbitIndex: OrbitIndex;
+  switchTitle: string;
 }
 
-export function OrbitCard({ orbitIndex }: OrbitCardProps): ReactElement {
+export function OrbitCard({
+  orbitIndex,
+  switchTitle
+}: OrbitCardProps): ReactElement {
   const { t } = useTranslation();
   const color = ORBIT_COLORS[orbitIndex];
   const enabledChoice = useOrbitChoice(orbitIndex, 'Enabled');
@@ -36,7 +40,7 @@ export function OrbitCard({ orbitIndex }: OrbitCardProps): ReactElement {
   return (
     <Card>
       <SwitchRow
-        title={t('common.on')}
+        title={switchTitle}
         value={enabledChoice.selectedValue === 1}
         onValueChange={(isOn) => enabledChoice.onSelect(Number(isOn))}
         color={color}
