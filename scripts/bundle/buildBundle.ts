@@ -39,10 +39,12 @@ export function buildBundle(bundleName: string): Bundle {
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${OUTPUT_DIRECTORY}`
   ]);
-  // -w hides the warnings about the globals that React Native defines at run time.
   runCommand(HERMESC_PATH, [
     '-emit-binary',
     '-O',
+    // Moves the debug tables out of the bytecode, as Xcode's SOURCEMAP_FILE setting does.
+    '-output-source-map',
+    // Hides the warnings about the globals that React Native defines at run time.
     '-w',
     '-out',
     bytecodePath,

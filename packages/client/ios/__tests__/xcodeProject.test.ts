@@ -91,6 +91,10 @@ describe.each(TARGET_NAMES)('the %s target', (targetName) => {
     );
   });
 
+  it('moves debug tables from its release bytecode to a source map', () => {
+    expect(settings.SOURCEMAP_FILE).toMatch(/\$\(BUNDLE_NAME\).*\.map$/);
+  });
+
   it('names its bundle after its entry file', () => {
     expect(settings.ENTRY_FILE).toBe(`${settings.BUNDLE_NAME!}.js`);
   });
