@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../components/Icon';
 import type { IconName } from '../configs/icons';
+import { TEXT_STYLES } from '../configs/theme';
 import { useIncomingFileImport } from '../screens/Presets/useIncomingFileImport';
 import { useTheme } from '../theme/ThemeProvider';
 import type { TabParamList } from './routes';
@@ -25,7 +26,9 @@ function createTabOptions(
 ): BottomTabNavigationOptions {
   return {
     title,
-    tabBarIcon: ({ color }) => <Icon name={icon} size={22} color={color} />
+    tabBarIcon: ({ color, size }) => (
+      <Icon name={icon} size={size} color={color} />
+    )
   };
 }
 
@@ -47,6 +50,9 @@ export function TabNavigator(): ReactElement {
       <Tabs.Navigator
         screenOptions={{
           headerShown: false,
+          tabBarIconSize: 22,
+          tabBarLabelStyle: TEXT_STYLES.label,
+
           tabBarInactiveTintColor: colors.secondaryText
         }}>
         <Tabs.Screen

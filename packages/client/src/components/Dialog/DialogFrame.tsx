@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   frame: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 360,
+    maxWidth: 340,
     borderRadius: RADII.sheet,
     borderWidth: 1,
     overflow: 'hidden'
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: SPACING.sm,
-    padding: SPACING.md,
+    padding: SPACING.lg,
     paddingTop: 0
   }
 });

@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     padding: SPACING.xs,
     paddingLeft: SPACING.lg
   },
-  title: { flex: 1 }
+  title: { flex: 1, marginVertical: SPACING.sm }
 });

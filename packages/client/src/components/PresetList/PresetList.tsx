@@ -34,7 +34,7 @@ import { usePresetMenu } from './usePresetMenu';
 import { UserGroupPlaceholder } from './UserGroupPlaceholder';
 
 /** Fills the tallest iPad screen. */
-const INITIAL_ITEM_COUNT = 24;
+const INITIAL_ITEM_COUNT = 22;
 /** In viewport heights. A search keystroke replaces every mounted row, so the default of 21 is too many. */
 const WINDOW_SIZE = 5;
 
@@ -60,7 +60,8 @@ export function PresetList({
 }: PresetListProps): ReactElement {
   const { reloadPresets } = usePresetLibrary();
   const { lastPresetId } = useSettings().settings;
-  const { items, query, changeQuery, toggleGroup } = usePresetListItems();
+  const { items, query, appliedQuery, changeQuery, toggleGroup } =
+    usePresetListItems();
   const {
     listRef,
     isSearchPinned,
@@ -159,7 +160,7 @@ export function PresetList({
             </View>
           </>
         }
-        ListEmptyComponent={<NoMatchMessage query={query} />}
+        ListEmptyComponent={<NoMatchMessage query={appliedQuery} />}
         ListFooterComponent={
           <>
             <UnreadableFilesMessage />

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import { usePresetLibrary } from '../../data/PresetLibraryProvider';
 import {
@@ -12,6 +12,8 @@ import {
 interface PresetListItems {
   items: PresetListItem[];
   query: string;
+  /** The query that `items` match. It lags `query`, so that a keystroke never waits for new rows. */
+  appliedQuery: string;
   /** Also expands every group, so that none hides a match. */
   changeQuery: (query: string) => void;
   toggleGroup: (groupName: GroupName) => void;
@@ -20,6 +22,7 @@ interface PresetListItems {
 export function usePresetListItems(): PresetListItems {
   const { userPresets } = usePresetLibrary();
   const [query, setQuery] = useState('');
+  const appliedQuery = useDeferredValue(query);
   const [collapsedGroupNames, setCollapsedGroupNames] = useState<GroupName[]>(
     []
   );
@@ -28,15 +31,17 @@ export function usePresetListItems(): PresetListItems {
   const items = useMemo(
     () =>
       flattenPresetGroups(
-        filterPresetGroups(groups, query),
+        filterPresetGroups(groups, appliedQuery),
         collapsedGroupNames
       ),
-    [groups, query, collapsedGroupNames]
+    [groups, appliedQuery, collapsedGroupNames]
   );
 
   function changeQuery(nextQuery: string): void {
     setQuery(nextQuery);
-    setCollapsedGroupNames([]);
+    if (collapsedGroupNames.length > 0) {
+      setCollapsedGroupNames([]);
+    }
   }
 
   const toggleGroup = useCallback((groupName: GroupName): void => {
@@ -47,5 +52,5 @@ export function usePresetListItems(): PresetListItems {
     );
   }, []);
 
-  return { items, query, changeQuery, toggleGroup };
+  return { items, query, appliedQuery, changeQuery, toggleGroup };
 }
