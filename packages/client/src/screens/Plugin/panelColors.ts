@@ -7,5 +7,5 @@ export const PANEL_COLORS = {
   dialTop: '#222a36',
   dialBottom: '#0a0d13',
   /** Lighter than the theme's secondary text, to keep 4.5:1 over the brightest part of the artwork. */
-  label: '#c3ccd8'
+  label: '#c8d1dc'
 } as const;
