@@ -12,6 +12,10 @@ namespace {
 /// the other Orbit move it from a zero crossing to either peak.
 constexpr float kCouplingCycles = 0.25F;
 
+/// The rounding error in a host's beat position depends on its block size. Rounding the phase to
+/// about a millionth of a cycle keeps that error out of the output samples.
+constexpr double kPhaseStepsPerCycle = 0x1p20;
+
 struct SyncPeriod {
   double beatCount;
   double barCount;
@@ -76,7 +80,8 @@ float OrbitGenerator::advancePhase(OrbitState& state, const OrbitSettings& setti
     const double beatsPerCycle = period.beatCount + period.barCount * clock.getBeatsPerBar();
     rateHz = clock.getBeatsPerSec() / beatsPerCycle;
     if (const std::optional<double> beatPosition = clock.getBeatPosition()) {
-      phaseCycles = *beatPosition / beatsPerCycle;
+      phaseCycles =
+          std::round(kPhaseStepsPerCycle * *beatPosition / beatsPerCycle) / kPhaseStepsPerCycle;
     }
   }
   phaseCycles -= std::floor(phaseCycles);

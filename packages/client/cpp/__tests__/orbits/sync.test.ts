@@ -93,6 +93,18 @@ describe('a Sync Orbit', () => {
     expectWave(orbit1Outputs, (timeSec) => computeSine(0.25 + timeSec / 0.5));
   });
 
+  it("is unaffected by a rounding error in the host's beat position", () => {
+    const [outputs, expectedOutputs] = [1e-11, 0].map(
+      (beatPosition) =>
+        recordOrbits(createOrbitInstance(QUARTER_NOTE_SYNC), 1, {
+          ...PLAYING,
+          beatPosition
+        }).orbit1Outputs
+    );
+
+    expect(outputs).toEqual(expectedOutputs);
+  });
+
   it('continues at the tempo, with no jump, when the transport stops', () => {
     const instance = createOrbitInstance(QUARTER_NOTE_SYNC);
     recordOrbits(instance, 0.3, { ...PLAYING, tempoBpm: 60 });

@@ -1,10 +1,11 @@
 import { measurePeak } from '../../../test/audio/levels';
-import { applySettings } from '../../../test/audio/render';
+import { applySettings, type Settings } from '../../../test/audio/render';
 import {
   createSilence,
   createWhiteNoise,
   mapChannels,
-  sliceSignal
+  sliceSignal,
+  type StereoSignal
 } from '../../../test/audio/signals';
 import {
   areBitIdentical,
@@ -19,35 +20,63 @@ function renderExpectedOutput() {
   return renderSignal(createInstance(FULL_CHAIN_SETTINGS), INPUT);
 }
 
-describe('the output is the same samples', () => {
-  it.each([
-    [[1]],
-    [[63]],
-    [[64]],
-    [[471]],
-    [[4096]],
-    [[0, 1, 4096, 0, 17, 128, 65]]
-  ])('in blocks of %j frames, in place', (blockSizes) => {
-    const instance = createInstance(FULL_CHAIN_SETTINGS);
-    const output = mapChannels(INPUT, (samples) => samples.slice());
+/** Renders in place, repeating `blockSizes`, under a transport that plays at 120 BPM. */
+function renderInBlocks(
+  input: StereoSignal,
+  settings: Settings,
+  blockSizes: number[]
+) {
+  const instance = createInstance(settings);
+  const output = mapChannels(input, (samples) => samples.slice());
+  let startFrame = 0;
+  for (let index = 0; startFrame < output.left.length; index++) {
+    const endFrame = startFrame + blockSizes[index % blockSizes.length]!;
+    const channels = [
+      output.left.subarray(startFrame, endFrame),
+      output.right.subarray(startFrame, endFrame)
+    ];
+    const beatPosition = (2 * startFrame) / input.sampleRate;
+    instance.render(channels, channels, {
+      tempoBpm: 120,
+      beatPosition,
+      isPlaying: true
+    });
+    startFrame = endFrame;
+  }
+  return output;
+}
 
-    for (
-      let blockIndex = 0, startFrame = 0;
-      startFrame < output.left.length;
-      blockIndex++
-    ) {
-      const endFrame = startFrame + blockSizes[blockIndex % blockSizes.length]!;
-      const channels = [
-        output.left.subarray(startFrame, endFrame),
-        output.right.subarray(startFrame, endFrame)
-      ];
-      instance.render(channels, channels);
-      startFrame = endFrame;
-    }
+describe.each([
+  [[1]],
+  [[63]],
+  [[64]],
+  [[471]],
+  [[4096]],
+  [[0, 1, 4096, 0, 17, 128, 65]]
+])('blocks of %j frames', (blockSizes) => {
+  it('give the same samples in place as one call out of place', () => {
+    const output = renderInBlocks(INPUT, FULL_CHAIN_SETTINGS, blockSizes);
 
     expect(areBitIdentical(output, renderExpectedOutput())).toBe(true);
   });
 
+  it('give the same samples with an Orbit that follows the beat position', () => {
+    const settings = {
+      orbit1Enabled: true,
+      orbit1Mode: 'sync',
+      orbit1SyncDivision: '1/16',
+      orbit1Target: 'mix'
+    };
+
+    const [output, expectedOutput] = [blockSizes, [Infinity]].map((sizes) =>
+      renderInBlocks(INPUT, settings, sizes)
+    );
+
+    expect(areBitIdentical(output!, expectedOutput!)).toBe(true);
+  });
+});
+
+describe('the output is the same samples', () => {
   it('after a reset in the middle of a block', () => {
     const instance = createInstance(FULL_CHAIN_SETTINGS);
     renderSignal(instance, createWhiteNoise(0.7771, { amplitude: 2 }));
