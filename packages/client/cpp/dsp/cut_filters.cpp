@@ -1,7 +1,13 @@
 #include "dsp/cut_filters.h"
 
+#include "dsp/crossfade.h"
+
 namespace braidlight {
 namespace {
+
+/// The ends of the two parameters' ranges, and their defaults.
+constexpr float kLowestAudibleHz = 20.0F;
+constexpr float kHighestAudibleHz = 20000.0F;
 
 constexpr Float4x4 kIdentityMatrix = {Float4{1, 0, 0, 0}, Float4{0, 1, 0, 0}, Float4{0, 0, 1, 0},
                                       Float4{0, 0, 0, 1}};
@@ -19,17 +25,38 @@ inline Float4 multiplyByMatrix(Float4 values, const Float4x4& rows) {
 }  // namespace
 
 CutFilters::CutFilters(double sampleRate)
-    : sampleRate_(static_cast<float>(sampleRate)), lowCutHz_(sampleRate), highCutHz_(sampleRate) {}
+    : sampleRate_(static_cast<float>(sampleRate)),
+      lowCutHz_(sampleRate),
+      highCutHz_(sampleRate),
+      filteredShare_(sampleRate) {}
 
 void CutFilters::reset() {
   lowCutHz_.reset();
   highCutHz_.reset();
+  filteredShare_.reset();
   hasDesign_ = false;
   leftStates_ = Float4{};
   rightStates_ = Float4{};
 }
 
 void CutFilters::process(StereoBlock& block, float lowCutHz, float highCutHz) {
+  const bool isAudible = lowCutHz > kLowestAudibleHz || highCutHz < kHighestAudibleHz;
+  filteredShare_.setTarget(isAudible ? 1.0F : 0.0F);
+  if (filteredShare_.isRamping()) {
+    const StereoBlock input = block;
+    filterBlock(block, lowCutHz, highCutHz);
+    const Ramp share = filteredShare_.advanceEasedBlock();
+    crossfadeLinearly(input.left.data(), block.left.data(), share, block.left);
+    crossfadeLinearly(input.right.data(), block.right.data(), share, block.right);
+  } else if (isAudible) {
+    filterBlock(block, lowCutHz, highCutHz);
+  } else if (hasDesign_) {
+    reset();
+    filteredShare_.setValue(0.0F);
+  }
+}
+
+void CutFilters::filterBlock(StereoBlock& block, float lowCutHz, float highCutHz) {
   lowCutHz_.setTarget(lowCutHz);
   highCutHz_.setTarget(highCutHz);
   if (!hasDesign_) {

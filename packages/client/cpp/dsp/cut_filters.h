@@ -10,7 +10,8 @@ namespace braidlight {
 /// The low cut and the high cut in series, each 12 dB per octave. Render thread only.
 ///
 /// While a cutoff moves, the filters run frame by frame. Otherwise they are one linear system with
-/// four states, and matrices advance it four frames at a time, which is twice as fast.
+/// four states, and matrices advance it four frames at a time, which is twice as fast. With both
+/// cutoffs at the limits of hearing, the filters fade out and stop running.
 class CutFilters {
  public:
   explicit CutFilters(double sampleRate);
@@ -27,6 +28,7 @@ class CutFilters {
 
   [[nodiscard]] bool isMoving() const { return lowCutHz_.isRamping() || highCutHz_.isRamping(); }
   void designFilters();
+  void filterBlock(StereoBlock& block, float lowCutHz, float highCutHz);
   [[nodiscard]] Response measureResponse(Float4x4 states, Float4x4 frames) const;
   void filterMovingBlock(StereoBlock& block);
   void filterSettledBlock(StereoBlock& block);
@@ -35,6 +37,7 @@ class CutFilters {
   float sampleRate_;
   SmoothedValue lowCutHz_;
   SmoothedValue highCutHz_;
+  SmoothedValue filteredShare_;
   bool hasDesign_ = false;
   StateVariableFilter lowCut_;
   StateVariableFilter highCut_;

@@ -15,9 +15,9 @@ constexpr double kMidHz = 707.0;
 // Fitted to the hall's decay time per octave at Damping 0.5 (docs/engine.md).
 constexpr double kShelfHz = 800.0;
 /// The shelf's depth at Damping 1, as a share of the line's loss in dB at `kMidHz`.
-constexpr float kShelfLossShare = 0.62F;
+constexpr float kShelfLossShare = 0.52F;
 /// The low-pass's loss at `kMidHz` and Damping 1, as a share of the same loss.
-constexpr float kLowPassLossShare = 0.115F;
+constexpr float kLowPassLossShare = 0.135F;
 
 /// Returns the power gain of 1 - root * z^-1, relative to its gain at 0 Hz.
 float computeRootPowerGain(float root, float frequencyTerm) {

@@ -7,12 +7,14 @@
 namespace braidlight {
 namespace {
 
-/// A sweep moves 1/16 sample per block, which detunes one pass through its line by 1.7 cents.
-constexpr int kStepBitCount = 4;
-constexpr int kStepsPerSample = 1 << kStepBitCount;
+/// A sweep moves one step per block, which detunes one pass through its line by 1.35 cents.
+constexpr int kStepsPerSample = 20;
 
-/// Ascending. These give periods of 1.5 to 2.9 s with no simple ratio between them.
+/// Ascending. These give periods of 1.9 to 3.6 s with no simple ratio between them.
 constexpr std::array<double, kLaneCount> kDepthsSec = {0.00037, 0.00047, 0.00059, 0.00071};
+
+/// An interpolation starts this many samples before the whole part of its delay.
+constexpr int kOlderSampleCount = 2;
 
 /// Returns the cubic Lagrange weights of four samples, oldest first, for a point that is `fraction`
 /// of a sample older than the third. Their gain is at most 1 for fractions from 0 to 1.
@@ -31,28 +33,33 @@ Float4 convertToFraction(Int4 stepCounts) {
 
 DelayModulator::DelayModulator(double sampleRate) {
   for (int lineIndex = 0; lineIndex < kModulatedLineCount; ++lineIndex) {
-    depths_[lineIndex] = convertToSampleCount(kDepthsSec[lineIndex], sampleRate * kStepsPerSample);
+    depthSampleCounts_[lineIndex] = convertToSampleCount(kDepthsSec[lineIndex], sampleRate);
   }
   reset();
 }
 
 int DelayModulator::getMaxOffsetSampleCount() const {
-  return depths_[kModulatedLineCount - 1] / kStepsPerSample + 2;
+  return depthSampleCounts_[kModulatedLineCount - 1] + kOlderSampleCount;
 }
 
 void DelayModulator::reset() {
-  positions_ = Int4{};
+  positions_ = depthSampleCounts_ * kStepsPerSample;
   directions_ = Int4{1, -1, -1, 1};
 }
 
 void DelayModulator::advanceBlock(bool isFrozen) {
   const Int4 start = positions_;
-  directions_ = start == directions_ * depths_ ? -directions_ : directions_;
-  const Int4 isBetweenSamples = (start & (kStepsPerSample - 1)) != 0;
-  positions_ += isFrozen ? directions_ & isBetweenSamples : directions_;
+  directions_ = start == 0 ? 1 : directions_;
+  directions_ = start == depthSampleCounts_ * (2 * kStepsPerSample) ? -1 : directions_;
+  if (isFrozen) {
+    positions_ += start % kStepsPerSample == 0 ? 0 : directions_;
+  } else {
+    positions_ += directions_;
+  }
 
-  offsetSampleCounts_ = (start < positions_ ? start : positions_) >> kStepBitCount;
-  const Int4 origin = offsetSampleCounts_ * kStepsPerSample;
+  const Int4 wholeSampleCounts = (start < positions_ ? start : positions_) / kStepsPerSample;
+  offsetSampleCounts_ = wholeSampleCounts - depthSampleCounts_ + kOlderSampleCount;
+  const Int4 origin = wholeSampleCounts * kStepsPerSample;
   startWeights_ = computeWeights(convertToFraction(start - origin));
   const Float4x4 endWeights = computeWeights(convertToFraction(positions_ - origin));
   for (int tapIndex = 0; tapIndex < kLaneCount; ++tapIndex) {
@@ -63,7 +70,7 @@ void DelayModulator::advanceBlock(bool isFrozen) {
 
 void DelayModulator::read(const DelayLineBank& lines, int lineIndex, int lengthSampleCount,
                           MonoBlock& output) const {
-  const float* span = lines.read(lengthSampleCount + offsetSampleCounts_[lineIndex] + 2, lineIndex);
+  const float* span = lines.read(lengthSampleCount + offsetSampleCounts_[lineIndex], lineIndex);
   Float4x4 weights;
   Float4x4 weightSteps;
   for (int tapIndex = 0; tapIndex < kLaneCount; ++tapIndex) {

@@ -31,8 +31,8 @@ class DelayModulator {
             MonoBlock& output) const;
 
  private:
-  /// Depths and positions count sixteenths of a sample.
-  Int4 depths_{};
+  Int4 depthSampleCounts_{};
+  /// Steps from the shortest delay of each sweep.
   Int4 positions_{};
   Int4 directions_{};
 

@@ -15,25 +15,29 @@ constexpr int kStageCount = 4;
 /// Each stage doubles the amplitude, since it leaves out its matrix's factor of 1/2.
 constexpr float kStageCompensationGain = 1.0F / (1 << kStageCount);
 
-// Each stage has one delay at a random point in each quarter of its span, in random order.
+/// The first stage reads each channel twice, with gains whose squares sum to 2. Equal gains would
+/// give every echo the same magnitude, and the early response only a few distinct levels.
+constexpr std::array<float, Diffuser::kSignalCount> kInputGains = {1.200F, 1.100F, 0.748F, 0.889F};
+
+/// Each stage has one delay at a random point in each quarter of its span, in random order.
 constexpr std::array<std::array<double, Diffuser::kSignalCount>, kStageCount> kStageDelaysMs = {{
-    {2.09, 1.07, 0.00, 0.84},
-    {2.22, 0.00, 2.95, 0.83},
-    {6.33, 1.87, 0.00, 4.95},
-    {0.00, 7.08, 12.29, 3.15},
+    {0.39, 1.89, 1.19, 0.00},
+    {2.20, 3.56, 1.20, 0.00},
+    {5.71, 3.30, 7.35, 0.00},
+    {6.45, 4.71, 10.69, 0.00},
 }};
 
-// One tap at a random point in each eighth of the span, with a random polarity. The span equals the
-// spacing of the network's output taps, so their bursts join into an even envelope.
+/// One tap at a random point in each eighth of 62 ms, which is the spacing of the network's output
+/// taps, so their bursts join into an even envelope.
 constexpr TapLayout kBurstLayout = {{
-    {3, 0.00F, -1.0F},
-    {0, 10.82F, -1.0F},
-    {1, 18.45F, 1.0F},
-    {2, 24.74F, 1.0F},
-    {0, 31.35F, 1.0F},
-    {3, 37.46F, -1.0F},
-    {2, 44.49F, 1.0F},
-    {1, 57.26F, 1.0F},
+    {0, 0.00F, 1.0F},
+    {1, 6.94F, 1.0F},
+    {2, 16.22F, 1.0F},
+    {3, 20.02F, 1.0F},
+    {1, 28.53F, -1.0F},
+    {0, 40.73F, -1.0F},
+    {3, 44.06F, -1.0F},
+    {2, 51.01F, -1.0F},
 }};
 
 using StageAges = std::array<int, Diffuser::kSignalCount>;
@@ -95,6 +99,9 @@ void Diffuser::Stage::process(const DelayLine<kChannelCount>& input) {
     std::array<Float4, kSignalCount> signals;
     for (int signalIndex = 0; signalIndex < kSignalCount; ++signalIndex) {
       signals[signalIndex] = loadFloat4(inputs[signalIndex] + frameIndex);
+      if constexpr (kChannelCount < kSignalCount) {
+        signals[signalIndex] *= kInputGains[signalIndex];
+      }
     }
     signals = applyButterflies(applyButterflies(signals));
     for (int signalIndex = 0; signalIndex < kSignalCount; ++signalIndex) {

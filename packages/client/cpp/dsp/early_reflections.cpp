@@ -20,7 +20,7 @@ constexpr TapLayout kReflectionLayout = {{
 /// In the hall, a reflection is up to 6 dB weaker at the other microphone. This is 4 dB.
 constexpr float kFarSideGain = 0.63F;
 /// Puts the reflections 7 to 15 dB above the diffuse sound around them, as in the hall.
-constexpr float kReflectionGain = 0.45F;
+constexpr float kReflectionGain = 0.48F;
 
 constexpr StereoBlock kSilentBlock{};
 

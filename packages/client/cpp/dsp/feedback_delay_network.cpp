@@ -12,18 +12,18 @@ namespace {
 constexpr double kResizeCrossfadeSec = 0.01;
 constexpr double kResizeIntervalSec = 0.03;
 
-/// Every line is tapped once, in pairs about 60 ms apart, so the tail starts before the first
+/// Every line is tapped once, in pairs 62 ms apart, so the tail starts before the first
 /// feedback arrives. A weight squared is the mean share of lines that are longer than the pair's
 /// interval: the first pass then fades as the feedback builds up, and the envelope stays even.
 constexpr TapLayout kOutputLayout = {{
-    {6, 0.00F, 1.0F},
-    {3, 1.58F, 1.0F},
-    {2, 64.56F, -1.0F},
-    {0, 62.00F, 1.0F},
-    {5, 124.00F, -0.89F},
-    {4, 126.78F, -0.89F},
-    {1, 189.21F, -0.67F},
-    {7, 186.00F, 0.67F},
+    {0, 0.00F, 1.0F},
+    {7, 2.19F, 1.0F},
+    {2, 65.01F, -1.0F},
+    {6, 62.00F, -1.0F},
+    {1, 124.00F, 0.89F},
+    {5, 126.96F, -0.89F},
+    {4, 187.88F, -0.67F},
+    {3, 186.00F, 0.67F},
 }};
 
 int computeLongestLength(double sampleRate) {

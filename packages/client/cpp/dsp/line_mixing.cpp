@@ -44,7 +44,10 @@ void writeHadamardMix(const WeightedSpans& input, const LineBlocks& feedback,
   for (int frameIndex = 0; frameIndex < kBlockFrameCount; frameIndex += kLaneCount) {
     LineVectors sums = loadWeighted(inputCopy, frameIndex);
     for (int lineIndex = 0; lineIndex < kLineCount; ++lineIndex) {
-      sums[lineIndex] += loadFloat4(&feedback[lineIndex][frameIndex]);
+      // The plain matrix has an eigenvalue of 1, which would resonate at 0 Hz. With its two halves
+      // exchanged, it has none.
+      const int sourceIndex = (lineIndex + kLineCount / 2) % kLineCount;
+      sums[lineIndex] += loadFloat4(&feedback[sourceIndex][frameIndex]);
     }
     const LineVectors mixed = applyButterflies(applyButterflies(applyButterflies(sums)));
     for (int lineIndex = 0; lineIndex < kLineCount; ++lineIndex) {

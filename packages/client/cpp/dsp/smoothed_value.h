@@ -85,12 +85,24 @@ class SmoothedValue {
     return Ramp::createBetween(start, value_);
   }
 
+  /// `advanceBlock` for a fade between 0 and 1, on an S-curve whose corners are inaudible even next
+  /// to silence.
+  Ramp advanceEasedBlock() {
+    if (!isRamping()) {
+      return {value_, 0.0F};
+    }
+    const float start = advanceBlock().start;
+    return Ramp::createBetween(applySmoothstep(start), applySmoothstep(value_));
+  }
+
   [[nodiscard]] float getValue() const { return value_; }
   [[nodiscard]] float getTarget() const { return target_; }
   [[nodiscard]] bool isRamping() const { return remainingBlockCount_ > 0; }
   [[nodiscard]] bool isSettledAt(float value) const { return !isRamping() && value_ == value; }
 
  private:
+  static float applySmoothstep(float value) { return value * value * (3.0F - 2.0F * value); }
+
   int rampBlockCount_;
   int remainingBlockCount_ = 0;
   float value_ = 0.0F;

@@ -3,8 +3,10 @@
 namespace braidlight {
 namespace {
 
-/// The cutoff is this divided by Damping: 2.4 kHz at 0.5, fitted to the hall's late spectrum.
+/// The cutoff is about this divided by Damping: 2.4 kHz at 0.5, fitted to the hall's late spectrum.
 constexpr float kLowestCutoffHz = 1200.0F;
+/// The cutoff at Damping 0: still bright, and it widens each echo enough to merge with the next.
+constexpr float kHighestCutoffHz = 15000.0F;
 
 }  // namespace
 
@@ -18,8 +20,9 @@ void ToneFilter::reset() {
 
 void ToneFilter::process(const StereoBlock& input, float damping, Ramp gain,
                          StereoDelayLine& output) {
-  const float inverseCutoff = damping * (1.0F / kLowestCutoffHz);
-  pole_.setTarget(designer_.computePole(inverseCutoff * inverseCutoff));
+  constexpr float kMinCurvature = 1.0F / (kHighestCutoffHz * kHighestCutoffHz);
+  constexpr float kMaxCurvature = 1.0F / (kLowestCutoffHz * kLowestCutoffHz);
+  pole_.setTarget(designer_.computePole(kMinCurvature + kMaxCurvature * damping * damping));
   const Ramp pole = pole_.advanceBlock();
   if (pole.isConstant() && gain.isConstant()) {
     filterSettledBlock(input, pole.start, gain.start, output);

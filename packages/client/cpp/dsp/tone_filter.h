@@ -8,7 +8,7 @@
 namespace braidlight {
 
 /// The reverb's tonal balance: a one-pole low-pass that gives the measured hall's spectrum at
-/// Damping 0.5, and is fully open at Damping 0. Render thread only.
+/// Damping 0.5, and opens to 15 kHz at Damping 0. Render thread only.
 class ToneFilter {
  public:
   explicit ToneFilter(double sampleRate);

@@ -58,7 +58,7 @@ void WetPath::process(StereoBlock& source, const EffectParameters& parameters,
     removeOverloads(source.left);
     removeOverloads(source.right);
   }
-  applyGain(source, inputGain_.advanceBlock());
+  applyGain(source, inputGain_.advanceEasedBlock());
 
   if (inputPeak > kSilenceLevel || limiter_.getOutputPeak() > kSilenceLevel) {
     blocksUntilIdle_ = idleTimeoutBlockCount_;
@@ -71,7 +71,7 @@ void WetPath::process(StereoBlock& source, const EffectParameters& parameters,
     output = {};
   }
 
-  applyGain(output, outputGain_.advanceBlock());
+  applyGain(output, outputGain_.advanceEasedBlock());
   if (outputGain_.isSettledAt(0.0F)) {
     restart();
   }
@@ -82,7 +82,7 @@ void WetPath::processStages(StereoBlock& source, const EffectParameters& paramet
   preDelay_.process(source, parameters.predelayMs);
   ghostLayer_.process(source, parameters.ghostAmount, parameters.ghostSemitones);
   sourceGain_.setTarget(parameters.isFrozen ? 0.0F : 1.0F);
-  applyGain(source, sourceGain_.advanceBlock());
+  applyGain(source, sourceGain_.advanceEasedBlock());
 
   reverb_.process(source, parameters, output);
   granularStage_.process(source, output, parameters.grainAmount, parameters.touchX,
