@@ -1,0 +1,44 @@
+#include "dsp/reverb.h"
+
+#include <gtest/gtest.h>
+
+#include "dsp/__tests__/reverb_signals.h"
+
+namespace braidlight::test {
+namespace {
+
+Signal applyReverb(const Signal& input, EffectParameters parameters, double freezeSec = 100.0) {
+  Reverb reverb(input.sampleRate, 0);
+  return processSignal(input, [&](StereoBlock& block, double timeSec) {
+    parameters.isFrozen = timeSec >= freezeSec;
+    reverb.process(StereoBlock(block), parameters, block);
+  });
+}
+
+TEST(Reverb, HasAnEvenEnvelopeFromTheFirstPassIntoTheFeedback) {
+  const Signal response = applyReverb(createImpulse(1.0), {.decaySec = 60.0F});
+
+  const double meanLevelDb = measureLevelDb(response.sliceLeft(0.08, 1.0));
+  for (int startMs = 80; startMs < 960; startMs += 40) {
+    EXPECT_NEAR(measureLevelDb(response.sliceLeft(startMs / 1000.0, (startMs + 40) / 1000.0)),
+                meanLevelDb, 2.0)
+        << "startMs " << startMs;
+  }
+}
+
+TEST(Reverb, HoldsItsLevelWhileFrozen) {
+  const Signal output = applyReverb(createNoise(0.5, 5.5), {.damping = 0.0F}, 0.5);
+
+  EXPECT_NEAR(measureLevelDb(output.sliceLeft(5.0, 6.0)),
+              measureLevelDb(output.sliceLeft(1.0, 2.0)), 0.2);
+}
+
+TEST(Reverb, DoesNotAccumulateAnOffsetAtTheLongestDecay) {
+  const Signal output = applyReverb(createConstant(1.0, 10.0), {.decaySec = 60.0F});
+
+  const std::span<const float> lastSeconds = output.sliceLeft(8.0, 10.0);
+  EXPECT_NEAR(std::reduce(lastSeconds.begin(), lastSeconds.end(), 0.0) / 96000.0, 0.0, 0.5);
+}
+
+}  // namespace
+}  // namespace braidlight::test

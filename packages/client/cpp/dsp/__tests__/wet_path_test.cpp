@@ -1,0 +1,54 @@
+#include "dsp/wet_path.h"
+
+#include <gtest/gtest.h>
+
+#include "dsp/__tests__/reverb_signals.h"
+
+namespace braidlight::test {
+namespace {
+
+Signal applyWetPath(WetPath& wetPath, const Signal& input,
+                    const EffectParameters& parameters = {}) {
+  return processSignal(input, [&](StereoBlock& block, double) {
+    StereoBlock source = block;
+    wetPath.process(source, parameters, block);
+  });
+}
+
+TEST(WetPath, RespondsLikeANewInstanceAfterGoingIdle) {
+  WetPath wetPath(kSampleRate, 0);
+  const Signal firstResponse = applyWetPath(wetPath, createImpulse(4.0), {.decaySec = 0.2F});
+
+  EXPECT_EQ(applyWetPath(wetPath, createImpulse(4.0), {.decaySec = 0.2F}), firstResponse);
+}
+
+TEST(WetPath, IgnoresASampleAbove30Dbfs) {
+  WetPath wetPath(kSampleRate, 0);
+  Signal input = createConstant(0.0, 0.2);
+  input.left[10] = 33.0F;
+
+  EXPECT_EQ(measurePeak(applyWetPath(wetPath, input).left), 0.0F);
+}
+
+TEST(WetPath, IsSilent20MsAfterClearTail) {
+  WetPath wetPath(kSampleRate, 0);
+  applyWetPath(wetPath, createNoise(0.5));
+
+  wetPath.clearTail();
+
+  EXPECT_EQ(measurePeak(applyWetPath(wetPath, createConstant(0.0, 1.0)).sliceLeft(0.02, 1.0)),
+            0.0F);
+}
+
+TEST(WetPath, ClearsTheTailOfAHeldNoteWithoutAClick) {
+  WetPath wetPath(kSampleRate, 0);
+  const Signal note = createSine(220.0, 0.5);
+  applyWetPath(wetPath, note);
+
+  wetPath.clearTail();
+
+  EXPECT_LT(measurePeakCurvature(applyWetPath(wetPath, note).left), 0.005F);
+}
+
+}  // namespace
+}  // namespace braidlight::test
