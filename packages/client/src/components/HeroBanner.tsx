@@ -15,16 +15,18 @@ const OVERSCROLL_HEIGHT = 1000;
 interface HeroBannerProps {
   subtitle: string;
   topInset: number;
+  minHeight: number;
 }
 
 /** The artwork with the app's name. It is dark in both color schemes. */
 export function HeroBanner({
   subtitle,
-  topInset
+  topInset,
+  minHeight
 }: HeroBannerProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View>
+    <View style={[styles.banner, { minHeight }]}>
       <View style={styles.background} />
       <Image
         accessibilityIgnoresInvertColors
@@ -51,6 +53,7 @@ export function HeroBanner({
 }
 
 const styles = StyleSheet.create({
+  banner: { justifyContent: 'flex-end' },
   background: {
     position: 'absolute',
     top: -OVERSCROLL_HEIGHT,

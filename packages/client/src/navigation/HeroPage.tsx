@@ -1,6 +1,6 @@
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedScrollHandler,
@@ -15,6 +15,10 @@ import { layoutStyles } from '../theme/layoutStyles';
 
 /** The status bar's background is opaque before the banner's title scrolls beneath it. */
 const FADE_DISTANCE = 100;
+/** A banner that is any wider crops the braid in the artwork. */
+const MAX_BANNER_ASPECT_RATIO = 3.4;
+/** Of the window's height, so that a phone in landscape keeps room for the content. */
+const MAX_BANNER_HEIGHT_RATIO = 0.4;
 
 interface HeroPageProps {
   subtitle: string;
@@ -24,6 +28,7 @@ interface HeroPageProps {
 /** A tab's first screen, with the artwork in place of a navigation bar. */
 export function HeroPage({ subtitle, children }: HeroPageProps): ReactElement {
   const { top: topInset } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   const isFocused = useIsFocused();
   const scrollRef = useRef<Animated.ScrollView>(null);
   useScrollToTop(scrollRef);
@@ -45,7 +50,14 @@ export function HeroPage({ subtitle, children }: HeroPageProps): ReactElement {
     <View style={layoutStyles.fill}>
       {isFocused && <StatusBar barStyle='light-content' />}
       <Animated.ScrollView ref={scrollRef} onScroll={trackScrollOffset}>
-        <HeroBanner subtitle={subtitle} topInset={topInset} />
+        <HeroBanner
+          subtitle={subtitle}
+          topInset={topInset}
+          minHeight={Math.min(
+            width / MAX_BANNER_ASPECT_RATIO,
+            height * MAX_BANNER_HEIGHT_RATIO
+          )}
+        />
         <View style={[layoutStyles.readableColumn, styles.content]}>
           {children}
         </View>

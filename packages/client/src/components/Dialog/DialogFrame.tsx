@@ -1,19 +1,23 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../../configs/theme';
 import { useTheme } from '../../theme/ThemeProvider';
+import {
+  DialogScrollView,
+  type DialogScrollViewProps
+} from './DialogScrollView';
 
-interface DialogFrameProps {
+interface DialogFrameProps extends DialogScrollViewProps {
   header?: ReactNode;
   buttons?: ReactNode;
-  children: ReactNode;
 }
 
 /** The dialog's surface. `children` scroll when the view is too short; `header` and `buttons` stay visible. */
 export function DialogFrame({
   header,
   buttons,
+  centeredOffset,
   children
 }: DialogFrameProps): ReactElement {
   const { colors } = useTheme();
@@ -24,12 +28,9 @@ export function DialogFrame({
         { backgroundColor: colors.card, borderColor: colors.border }
       ]}>
       {header}
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps='handled'
-        style={styles.content}>
+      <DialogScrollView centeredOffset={centeredOffset}>
         {children}
-      </ScrollView>
+      </DialogScrollView>
       {buttons !== undefined && <View style={styles.buttons}>{buttons}</View>}
     </View>
   );
@@ -44,7 +45,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: 'hidden'
   },
-  content: { flexGrow: 0 },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

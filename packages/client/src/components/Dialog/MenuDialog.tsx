@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../../configs/icons';
-import { SPACING, type ColorName } from '../../configs/theme';
+import { MIN_ROW_HEIGHT, SPACING, type ColorName } from '../../configs/theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
@@ -44,8 +44,12 @@ export function MenuDialog({
   onClose
 }: MenuDialogProps): ReactElement {
   const { t } = useTranslation();
+  const selectedIndex = items.findIndex(({ isSelected }) => isSelected);
   return (
     <DialogFrame
+      centeredOffset={
+        (selectedIndex + 0.5) * (MIN_ROW_HEIGHT + StyleSheet.hairlineWidth)
+      }
       header={
         <View style={styles.header}>
           <AppText

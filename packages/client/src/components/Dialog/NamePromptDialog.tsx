@@ -61,19 +61,21 @@ export function NamePromptDialog({
           <AppText role='heading' variant='dialogTitle' style={styles.title}>
             {title}
           </AppText>
-          <Button
-            isCompact
-            label={t('common.cancel')}
-            disabled={isSaving}
-            onPress={onClose}
-          />
-          <Button
-            isCompact
-            variant='primary'
-            label={t('common.save')}
-            disabled={isSaving}
-            onPress={() => void submitName()}
-          />
+          <View style={styles.buttons}>
+            <Button
+              isCompact
+              label={t('common.cancel')}
+              disabled={isSaving}
+              onPress={onClose}
+            />
+            <Button
+              isCompact
+              variant='primary'
+              label={t('common.save')}
+              disabled={isSaving}
+              onPress={() => void submitName()}
+            />
+          </View>
         </View>
         <AppTextInput
           aria-label={t('namePrompt.label')}
@@ -117,6 +119,12 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm
   },
   title: { flexGrow: 1, flexShrink: 1, marginLeft: SPACING.xs },
+  buttons: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm
+  },
   input: {
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: SPACING.md,

@@ -34,7 +34,9 @@ export const PresetRow = memo(function PresetRow({
   onOpenMenu
 }: PresetRowProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, allowFontScaling } = useTheme();
+  // With unscaled text the list assumes a fixed row height.
+  const maxLineCount = allowFontScaling ? undefined : 1;
   const summary = summarizePreset(t, preset.params);
   const lastUsedPrefix =
     isLastUsed && !isLoaded ? `${t('presetList.lastUsed')} · ` : '';
@@ -61,11 +63,14 @@ export const PresetRow = memo(function PresetRow({
         <View style={styles.text}>
           <AppText
             color={isLoaded ? 'accent' : 'text'}
-            numberOfLines={1}
+            numberOfLines={maxLineCount}
             ellipsizeMode='middle'>
             {preset.name}
           </AppText>
-          <AppText variant='footnote' color='secondaryText' numberOfLines={1}>
+          <AppText
+            variant='footnote'
+            color='secondaryText'
+            numberOfLines={maxLineCount}>
             {lastUsedPrefix !== '' && (
               <AppText variant='footnote' color='accent'>
                 {lastUsedPrefix}
@@ -110,7 +115,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingLeft: SPACING.lg,
-    paddingVertical: SPACING.xs
+    paddingVertical: 6
   },
   graph: { width: 28, height: 26 },
   text: { flex: 1, gap: 1 }

@@ -23,7 +23,10 @@ export function UserGroupPlaceholder(): ReactElement {
           color={colors.accent}
         />
       ) : (
-        <AppText color='secondaryText' style={styles.message}>
+        <AppText
+          variant='paragraph'
+          color='secondaryText'
+          style={styles.message}>
           {t(
             status === 'error' ? 'presetList.unavailable' : 'presetList.empty'
           )}
