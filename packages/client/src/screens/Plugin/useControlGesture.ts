@@ -19,7 +19,7 @@ interface ControlGestureOptions {
   /** @worklet */
   onMove: (event: PanGestureActiveEvent) => void;
   /**
-   * Also follows a cancellation, and can be called twice for one touch.
+   * Also follows a cancellation.
    * @worklet
    */
   onRelease: () => void;
@@ -61,12 +61,7 @@ export function useControlGesture({
     numberOfTaps: 2,
     maxDistance: MAX_TAP_DISTANCE,
     maxDuration: MAX_TAP_DURATION_MS,
-    onActivate: () => {
-      'worklet';
-      // The pan can finalize after this event, and its final value would replace the reset.
-      onRelease();
-      onDoubleTap();
-    }
+    onActivate: onDoubleTap
   });
   return { gesture: useSimultaneousGestures(pan, doubleTap), isPressed };
 }

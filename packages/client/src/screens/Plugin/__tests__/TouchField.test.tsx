@@ -6,6 +6,7 @@ import {
   automateParameter,
   getAnimatedText,
   getParameter,
+  layOutPlugin,
   pressButton,
   renderPlugin
 } from '../../../../test/renderPlugin';
@@ -29,11 +30,10 @@ it('sets the shortest and brightest fragments at touch-down in the top left corn
   expect(getTouchValues(instance)).toEqual([0, 1]);
 });
 
-it('sets both axes to 0.5 in the middle of the field', async () => {
+it('sets both axes to 0.5 in the middle of a resized field', async () => {
+  const { instance } = await renderPlugin();
   // The field fills this view's height but for two margins of 6 pt, so it is 158 pt wide.
-  const { instance } = await renderPlugin({
-    size: { width: 667, height: 170 }
-  });
+  await layOutPlugin({ width: 667, height: 170 });
 
   await performDrag('touch-field', { x: 79, y: 79 });
 

@@ -53,13 +53,16 @@ function computeBottomSheetLayout(
 }
 
 function computeSideSheetLayout(
-  { size, field, header, margin }: PanelLayout,
+  { size, field, knobs, knobLayout, margin }: PanelLayout,
   sheetName: SheetName
 ): SheetLayout | null {
   const { width, height } = size;
-  const belowHeader = getBottomEdge(header) + margin;
-  const top =
-    height - belowHeader >= SHEET_HEIGHTS[sheetName] ? belowHeader : 0;
+  // A sheet starts at a row of knobs, so that it cuts no knob, or else at the top of the view.
+  const rowTops = knobLayout.cells
+    .map(({ y }) => knobs.y + y)
+    .filter((rowTop) => height - rowTop >= SHEET_HEIGHTS[sheetName]);
+  // Only the Tone sheet has no content for additional height.
+  const top = rowTops.at(sheetName === 'tone' ? -1 : 0) ?? 0;
   const frame = createFrameFromEdges(
     getRightEdge(field) + margin,
     top,
