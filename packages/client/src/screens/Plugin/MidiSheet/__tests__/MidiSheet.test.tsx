@@ -1,5 +1,5 @@
 import type { MidiMapping } from '@braidlight/logic';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../../test/fakeServices';
 import {
@@ -14,7 +14,8 @@ import {
   getParameter,
   openSheet,
   pressButton,
-  renderPlugin
+  renderPlugin,
+  SHEET_SLIDE_MS
 } from '../../../../../test/renderPlugin';
 import {
   readMidiMappings,
@@ -71,6 +72,15 @@ describe('the MIDI sheet', () => {
     expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen();
   });
 
+  it('closes with a tap on the dimmed view behind it', async () => {
+    await renderMidiSheet();
+
+    fireEvent.press(screen.getByTestId('sheet-backdrop'));
+    await advanceTime(SHEET_SLIDE_MS);
+
+    expect(screen.queryByTestId('sheet')).toBeNull();
+  });
+
   it('shows the last control received', async () => {
     const { sendControlChange } = await renderMidiSheet();
 
@@ -122,6 +132,18 @@ describe('Learn', () => {
     await sendControlChange(21, 64);
 
     expect(readMidiMappings(storage)).toMatchObject([{ paramKey: 'decaySec' }]);
+  });
+
+  it('ignores a snapshot that still holds the control of the previous Learn', async () => {
+    const { instance, storage } = await renderMidiSheet();
+    await pressButton('Learn Size');
+    instance.receiveMidiBytes([0xb0, 21, 64]);
+    const oldSnapshot = instance.getSnapshot();
+    jest.spyOn(instance, 'getSnapshot').mockReturnValue(oldSnapshot);
+
+    await pressButton('Learn Decay');
+
+    expect(readMidiMappings(storage)).toEqual([]);
   });
 
   it('counts down the seconds', async () => {

@@ -33,6 +33,14 @@ describe('the Orbits sheet', () => {
     ]).toEqual([0, 1]);
   });
 
+  it('shows both Orbits in a tall view', async () => {
+    await renderPlugin({ size: { width: 1366, height: 900 } });
+
+    await openSheet('Orbits');
+
+    expect(screen.getAllByLabelText(/^Orbit [12] depth$/)).toHaveLength(2);
+  });
+
   it('sets the rate in hertz in Free mode', async () => {
     await renderOrbitsSheet();
 
