@@ -39,8 +39,6 @@ export function DialogFrame({
 const styles = StyleSheet.create({
   frame: {
     flexShrink: 1,
-    width: '100%',
-    maxWidth: 340,
     borderRadius: RADII.sheet,
     borderWidth: 1,
     overflow: 'hidden'

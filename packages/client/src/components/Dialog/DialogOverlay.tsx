@@ -21,6 +21,7 @@ export type DialogRequest =
 interface DialogOverlayProps {
   request: DialogRequest;
   insets?: Insets;
+  maxWidth: number;
   onClose: (isConfirmed: boolean) => void;
 }
 
@@ -28,6 +29,7 @@ interface DialogOverlayProps {
 export function DialogOverlay({
   request,
   insets,
+  maxWidth,
   onClose
 }: DialogOverlayProps): ReactElement {
   const { colors } = useTheme();
@@ -70,7 +72,7 @@ export function DialogOverlay({
         />
       )}
       <View style={[styles.safeArea, insets, !isNamePrompt && styles.centered]}>
-        {renderDialog()}
+        <View style={[styles.dialog, { maxWidth }]}>{renderDialog()}</View>
       </View>
     </View>
   );
@@ -88,5 +90,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     pointerEvents: 'box-none'
   },
+  dialog: { flexShrink: 1, width: '100%' },
   centered: { justifyContent: 'center' }
 });

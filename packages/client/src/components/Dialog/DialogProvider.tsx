@@ -7,9 +7,10 @@ import {
   type ReactElement,
   type ReactNode
 } from 'react';
-import { StyleSheet, View, type Insets } from 'react-native';
+import { View, type Insets } from 'react-native';
 
 import { useRequiredContext } from '../../app/useRequiredContext';
+import { layoutStyles } from '../../theme/layoutStyles';
 import type { ConfirmationOptions } from './ConfirmationDialog';
 import { DialogOverlay, type DialogRequest } from './DialogOverlay';
 import type { MenuOptions } from './MenuDialog';
@@ -32,6 +33,10 @@ interface QueueEntry {
   resolve: (isConfirmed: boolean) => void;
 }
 
+/** In a root view below this height a dialog is wider, so that its text takes fewer lines. */
+const SHORT_VIEW_HEIGHT = 240;
+const MAX_DIALOG_WIDTHS = { regular: 340, short: 520 } as const;
+
 const DialogContext = createContext<Dialogs | null>(null);
 
 interface DialogProviderProps {
@@ -51,6 +56,7 @@ export function DialogProvider({
   const [queue, setQueue] = useState<QueueEntry[]>([]);
   const nextId = useRef(0);
   const [openEntry] = queue;
+  const [isViewShort, setIsViewShort] = useState(false);
   const [toastMessage, setToastMessage] = useState<string | null>(null);
   const hideToast = useCallback(() => setToastMessage(null), []);
 
@@ -78,8 +84,11 @@ export function DialogProvider({
       {/* A view that is never flattened keeps its native children mounted when aria-hidden changes. */}
       <View
         collapsable={false}
+        onLayout={({ nativeEvent }) =>
+          setIsViewShort(nativeEvent.layout.height < SHORT_VIEW_HEIGHT)
+        }
         aria-hidden={openEntry !== undefined}
-        style={styles.content}>
+        style={layoutStyles.fill}>
         {children}
       </View>
       {openEntry && (
@@ -87,6 +96,7 @@ export function DialogProvider({
           key={openEntry.id}
           request={openEntry.request}
           insets={insets}
+          maxWidth={MAX_DIALOG_WIDTHS[isViewShort ? 'short' : 'regular']}
           onClose={(isConfirmed) => {
             setQueue((entries) =>
               entries.filter((entry) => entry !== openEntry)
@@ -110,5 +120,3 @@ export function DialogProvider({
 export function useDialogs(): Dialogs {
   return useRequiredContext(DialogContext, 'DialogProvider');
 }
-
-const styles = StyleSheet.create({ content: { flex: 1 } });
