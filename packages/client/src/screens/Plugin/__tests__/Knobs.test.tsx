@@ -10,6 +10,7 @@ import {
   pressButton,
   renderPlugin
 } from '../../../../test/renderPlugin';
+import type { ParameterValues } from '../../../audio/SoundEditor';
 import { findDot } from './canvasQueries';
 import { createPlayingInstance, playFrames } from './hostPlayback';
 
@@ -25,6 +26,11 @@ const ORBIT_ON_MIX = {
 
 installFakeFrames();
 
+/** Starts from the parameter defaults, so that no test depends on a factory preset's values. */
+function renderKnobs(values: ParameterValues = {}) {
+  return renderPlugin({ instance: createPlayingInstance(values) });
+}
+
 describe('a drag on Mix at 30 %', () => {
   it.each([
     ['up', { translationY: -40 }, 0.5],
@@ -33,7 +39,7 @@ describe('a drag on Mix at 30 %', () => {
   ])(
     'changes it by 20 %% for 40 pt %s',
     async (_direction, translation, expectedMix) => {
-      const { instance } = await renderPlugin();
+      const { instance } = await renderKnobs();
 
       await performDrag('knob-mix', translation);
 
@@ -42,7 +48,7 @@ describe('a drag on Mix at 30 %', () => {
   );
 
   it('does not change it at touch-down', async () => {
-    const { instance } = await renderPlugin();
+    const { instance } = await renderKnobs();
 
     await startDrag('knob-mix', { x: 80, y: 5 });
 
@@ -50,7 +56,7 @@ describe('a drag on Mix at 30 %', () => {
   });
 
   it('responds at once when it reverses beyond the maximum', async () => {
-    await renderPlugin();
+    await renderKnobs();
     const { moveFinger } = await startDrag('knob-mix');
 
     await moveFinger({ translationY: -500 });
@@ -60,7 +66,7 @@ describe('a drag on Mix at 30 %', () => {
   });
 
   it("ends the host's gesture when it is cancelled", async () => {
-    const { instance } = await renderPlugin();
+    const { instance } = await renderKnobs();
     const { moveFinger, cancelDrag } = await startDrag('knob-mix');
 
     await moveFinger({ translationY: -40 });
@@ -74,7 +80,7 @@ describe('a drag on Mix at 30 %', () => {
   });
 
   it('continues across a resize of the view', async () => {
-    const { instance } = await renderPlugin();
+    const { instance } = await renderKnobs();
     const { moveFinger } = await startDrag('knob-mix');
 
     await moveFinger({ translationY: -20 });
@@ -86,7 +92,7 @@ describe('a drag on Mix at 30 %', () => {
 });
 
 it('accumulates movements smaller than one semitone', async () => {
-  const { instance } = await renderPlugin();
+  const { instance } = await renderKnobs();
   const { moveFinger } = await startDrag('knob-ghostSemitones');
 
   for (const translationY of [3, 6, 9]) {
@@ -97,7 +103,7 @@ it('accumulates movements smaller than one semitone', async () => {
 });
 
 it('restores the default on a double-tap', async () => {
-  await renderPlugin();
+  await renderKnobs({ decaySec: 12 });
 
   await performTap('knob-decaySec-double-tap');
 
@@ -105,7 +111,7 @@ it('restores the default on a double-tap', async () => {
 });
 
 it('follows host automation', async () => {
-  const { instance } = await renderPlugin();
+  const { instance } = await renderKnobs();
 
   await automateParameter(instance, 'predelayMs', 120);
 
@@ -113,7 +119,7 @@ it('follows host automation', async () => {
 });
 
 it('lets VoiceOver adjust a knob', async () => {
-  await renderPlugin();
+  await renderKnobs();
   const knob = screen.getByRole('adjustable', { name: 'Size' });
 
   fireEvent(knob, 'accessibilityAction', {
@@ -125,9 +131,7 @@ it('lets VoiceOver adjust a knob', async () => {
 });
 
 it('shows a padlock on a locked Mix', async () => {
-  await renderPlugin({
-    instance: createPlayingInstance({ mixLockEnabled: 1 })
-  });
+  await renderKnobs({ mixLockEnabled: 1 });
 
   const knob = within(screen.getByLabelText('Mix'));
 
@@ -138,9 +142,7 @@ it('shows a padlock on a locked Mix', async () => {
 
 describe('an Orbit on Mix at 50 %', () => {
   it('moves the modulation dot clockwise from the top as its wave rises', async () => {
-    const { instance } = await renderPlugin({
-      instance: createPlayingInstance(ORBIT_ON_MIX)
-    });
+    const { instance } = await renderKnobs(ORBIT_ON_MIX);
 
     await playFrames(instance, 20);
 
@@ -148,9 +150,7 @@ describe('an Orbit on Mix at 50 %', () => {
   });
 
   it('has no modulation dot while Mix is locked', async () => {
-    await renderPlugin({
-      instance: createPlayingInstance({ ...ORBIT_ON_MIX, mixLockEnabled: 1 })
-    });
+    await renderKnobs({ ...ORBIT_ON_MIX, mixLockEnabled: 1 });
 
     expect(findDot('knobs-canvas', ORBIT_1_COLOR)).toBeUndefined();
   });
@@ -168,7 +168,7 @@ describe('in the smallest view', () => {
   });
 
   it("ends the host's gesture when a resize removes the dragged knob", async () => {
-    const { instance } = await renderPlugin();
+    const { instance } = await renderKnobs();
     await startDrag('knob-ghostAmount');
 
     await layOutPlugin(SMALLEST_SIZE);

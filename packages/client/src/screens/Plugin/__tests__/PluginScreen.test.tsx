@@ -1,7 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
-import { createPluginInstance } from '../../../../../../dev/addon/createPluginInstance';
 import { createFakeServices } from '../../../../test/fakeServices';
 import { advanceFrames, installFakeFrames } from '../../../../test/frames';
 import { performDrag, startDrag } from '../../../../test/gestures';
@@ -143,7 +142,7 @@ describe('React does not render', () => {
 describe('the views of two instances', () => {
   async function renderTwoViews() {
     const services = createFakeServices();
-    const instances = [createPluginInstance(), createPluginInstance()];
+    const instances = [createPlayingInstance(), createPlayingInstance()];
     render(
       <>
         {instances.map((audioUnit, index) => (
