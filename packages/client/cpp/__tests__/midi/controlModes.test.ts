@@ -131,6 +131,31 @@ describe('a pickup mapping', () => {
     ]);
   });
 
+  it('follows every jump once it has taken over', () => {
+    const instance = createMappedInstance({
+      ...MAPPING,
+      paramKey: 'ghostSemitones',
+      min: -12,
+      max: 12
+    });
+
+    expect(sendControlValues(instance, [127, 62, 0], 'ghostSemitones')).toEqual(
+      [12, 0, -12]
+    );
+  });
+
+  it('takes over a discrete parameter anywhere within its current step', () => {
+    const instance = createMappedInstance({
+      ...MAPPING,
+      paramKey: 'orbit1Mode',
+      max: 2
+    });
+
+    expect(sendControlValues(instance, [20, 127], 'orbit1Mode')).toEqual([
+      0, 2
+    ]);
+  });
+
   it('is re-armed when something else moves the value', () => {
     const instance = createMappedInstance(MAPPING);
     sendControlValues(instance, [63, 10]);

@@ -112,6 +112,17 @@ describe('setMidiMappings', () => {
     expect(sendControlValues(instance, [127])).toEqual([0.25]);
   });
 
+  it('changes the range of a mapping that is in use', () => {
+    const instance = createMappedInstance(SIZE_MAPPING);
+    sendControlValues(instance, [0]);
+
+    instance.setMidiMappings(
+      serializeMidiMappings([{ ...SIZE_MAPPING, max: 0.25 }])
+    );
+
+    expect(sendControlValues(instance, [127])).toEqual([0.25]);
+  });
+
   it('removes a mapping that is in use', () => {
     const instance = createMappedInstance(SIZE_MAPPING);
     sendControlValues(instance, [0]);

@@ -125,6 +125,15 @@ describe('restoreState', () => {
     expect(instance.getLoadedPreset()).toBeNull();
   });
 
+  it('advances presetRevision, so that an open view shows the restored name', () => {
+    const instance = createInstance();
+    const { presetRevision } = instance.getSnapshot()!;
+
+    instance.restoreState(sampleState);
+
+    expect(instance.getSnapshot()!.presetRevision).not.toBe(presetRevision);
+  });
+
   it('uses Expressive for an unknown visual mode', () => {
     expect(
       createRestoredInstance({ ...sampleState, visualMode: 3 }).getSnapshot()!
