@@ -21,12 +21,13 @@ import {
   renderSignal
 } from '../testInstance';
 
+/** Returns when an impulse response first comes within 40 dB of its peak. */
 function measureOnsetMs(sampleRate: number) {
   const response = renderEffect(createImpulse(0.3, { sampleRate }), {
     mix: 1,
     predelayMs: 100
   });
-  const threshold = 0.1 * measurePeak(response);
+  const threshold = 0.01 * measurePeak(response);
   return (
     (1000 * response.left.findIndex((sample) => Math.abs(sample) > threshold)) /
     sampleRate
@@ -62,10 +63,10 @@ describe.each([22_050, 44_100, 96_000, 192_000])('at %d Hz', (sampleRate) => {
     ).toBeLessThanOrEqual(0.03);
   });
 
-  it('the first reflection arrives within 1 ms of its time at 48 kHz', () => {
+  it('the reverb starts within 0.2 ms of its time at 48 kHz', () => {
     expect(
       Math.abs(measureOnsetMs(sampleRate) - measureOnsetMs(48_000))
-    ).toBeLessThanOrEqual(1);
+    ).toBeLessThanOrEqual(0.2);
   });
 
   it('Ghost at +7 semitones is in tune within 3 cents', () => {
