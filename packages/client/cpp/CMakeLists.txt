@@ -4,6 +4,7 @@ project(braidlight LANGUAGES CXX)
 
 option(BRAIDLIGHT_BUILD_TESTS "Build the GoogleTest executables" OFF)
 option(BRAIDLIGHT_BUILD_BRIDGE "Build bridge/, which needs codegen output, folly and Boost" OFF)
+set(BRAIDLIGHT_TEST_FILTER "*" CACHE STRING "The GoogleTest filter that ctest applies")
 
 set(CMAKE_CXX_STANDARD 20)
 set(CMAKE_CXX_STANDARD_REQUIRED ON)
@@ -40,7 +41,7 @@ if(BRAIDLIGHT_BUILD_TESTS)
   function(add_test_executable name)
     add_executable(${name} ${ARGN})
     target_link_libraries(${name} PRIVATE braidlight_engine GTest::gtest_main ${CMAKE_DL_LIBS})
-    add_test(NAME ${name} COMMAND ${name} --gtest_brief=1)
+    add_test(NAME ${name} COMMAND ${name} --gtest_brief=1 --gtest_filter=${BRAIDLIGHT_TEST_FILTER})
   endfunction()
 
   file(GLOB test_sources CONFIGURE_DEPENDS dsp/__tests__/*_test.cpp plugin/__tests__/*_test.cpp)
