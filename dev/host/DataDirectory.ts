@@ -58,10 +58,10 @@ export class DataDirectory implements FileOperations {
 
   /** Synchronous, so that it also works while the process exits. */
   writeJson(devicePath: string, value: unknown): void {
+    const filePath = this.resolvePath(devicePath);
+    mkdirSync(path.dirname(filePath), { recursive: true });
     // An fsync would block the event loop, which also renders the audio.
-    writeFileAtomic.sync(this.resolvePath(devicePath), JSON.stringify(value), {
-      fsync: false
-    });
+    writeFileAtomic.sync(filePath, JSON.stringify(value), { fsync: false });
   }
 
   private resolvePath(devicePath: string): string {

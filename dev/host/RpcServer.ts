@@ -38,7 +38,7 @@ export class RpcServer {
         await dataDirectory.deleteFile(path);
         this.publishFileChange(page, path);
       },
-      getStoredValues: () => session.storedValues,
+      getStoredValues: () => session.readStoredValues(),
       setStoredValue: (key, value) => {
         session.setStoredValue(key, value);
         this.publishStoreChange(page, { [key]: value });

@@ -19,21 +19,27 @@ const hostStateSchema = z
 /** Everything that survives a restart of the host. A missing or corrupt file counts as empty. */
 export class Session {
   readonly track: Track;
-  storedValues: StoredValues;
   private autosavedState: HostState;
 
   constructor(readonly dataDirectory: DataDirectory) {
-    this.storedValues = storedValuesSchema.parse(
-      dataDirectory.readJson(STORED_VALUES_PATH)
+    this.track = new Track(
+      () => this.readStoredValues()[MIDI_MAPPINGS_STORAGE_KEY]
     );
-    this.track = new Track(() => this.storedValues[MIDI_MAPPINGS_STORAGE_KEY]);
     this.restoreState(AUTOSAVED_STATE_PATH);
     this.autosavedState = this.track.instance.getState();
   }
 
+  readStoredValues(): StoredValues {
+    return storedValuesSchema.parse(
+      this.dataDirectory.readJson(STORED_VALUES_PATH)
+    );
+  }
+
   setStoredValue(key: string, value: string): void {
-    this.storedValues = { ...this.storedValues, [key]: value };
-    this.dataDirectory.writeJson(STORED_VALUES_PATH, this.storedValues);
+    this.dataDirectory.writeJson(STORED_VALUES_PATH, {
+      ...this.readStoredValues(),
+      [key]: value
+    });
   }
 
   /** Writes the instance's state, if it has changed, for the next start of the host. */

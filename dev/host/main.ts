@@ -36,14 +36,16 @@ async function runDevCommand(): Promise<void> {
   });
   const port = parsePort(values.port);
 
-  console.log('Building the engine…');
-  await buildAddon();
+  console.log('Building the engine and the preview…');
   const httpServer = createServer();
+  const [{ middlewares }] = await Promise.all([
+    createPreviewServer(httpServer),
+    buildAddon()
+  ]);
   process.on(
     'exit',
     startDevHost(httpServer, resolveArgumentPath(values['data-directory']))
   );
-  const { middlewares } = await createPreviewServer(httpServer);
   httpServer.on('request', middlewares).listen(port, LOOPBACK_ADDRESS);
   await once(httpServer, 'listening').catch((error: unknown) => {
     throw new Error(

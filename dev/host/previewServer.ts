@@ -7,6 +7,13 @@ import { createWorkletsPlugin } from './workletsPlugin';
 const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
 /** `.web.*` comes first for the libraries' own files. The project has none. */
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+/** Every module of the pages is statically imported from one of these. */
+const ENTRY_PATHS = [
+  'dev/preview/panel/main.tsx',
+  'dev/preview/surfaces/appMain.tsx',
+  'dev/preview/surfaces/pluginMain.tsx',
+  'packages/client/src/app/PluginRoot.tsx'
+];
 
 function resolveInRepository(relativePath: string): string {
   return path.join(REPOSITORY_DIRECTORY, relativePath);
@@ -18,7 +25,7 @@ export async function createPreviewServer(
 ): Promise<ViteDevServer> {
   // Vite is an ES module, and tsx runs this file as CommonJS.
   const { createServer } = await import('vite');
-  return createServer({
+  const server = await createServer({
     configFile: false,
     appType: 'mpa',
     logLevel: 'warn',
@@ -52,4 +59,12 @@ export async function createPreviewServer(
       }
     }
   });
+  // Transforms block the event loop, which also renders the audio, so they finish before a page can play.
+  await Promise.all(
+    ENTRY_PATHS.map((entryPath) =>
+      server.warmupRequest(`/@fs${resolveInRepository(entryPath)}`)
+    )
+  );
+  await server.waitForRequestsIdle();
+  return server;
 }

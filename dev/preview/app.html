@@ -9,7 +9,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <script src="/canvaskit.js"></script>
     <script type="module" src="/surfaces/appMain.tsx"></script>
   </body>
 </html>

@@ -148,7 +148,7 @@ async function findAudioData(
 export async function readWavLayout(file: FileHandle): Promise<WavLayout> {
   const riffHeader = await readBytes(file, 0, RIFF_HEADER_BYTE_COUNT);
   if (!/^(RIFF|RF64|BW64).{4}WAVE$/s.test(riffHeader.toString('latin1'))) {
-    throw new Error('not a WAV file');
+    throw new Error('not a WAV file with a RIFF or RF64 header');
   }
   const { offset, byteCount } = await findAudioData(file, riffHeader);
   const format = await readFormat(file);

@@ -17,6 +17,7 @@ import {
   type HostFunctions,
   type PageFunctions
 } from '../../protocol/rpc';
+import { openClientSocket } from '../../__tests__/hostClient';
 import { setUpTemporaryDirectory } from '../../__tests__/temporaryDirectory';
 import { startDevHost } from '../devHost';
 
@@ -44,15 +45,8 @@ describe('the dev host', () => {
     server = await startServer();
   }
 
-  async function openSocket(
-    path: string,
-    origin = `http://127.0.0.1:${server.port}`
-  ) {
-    const socket = new WebSocket(`ws://127.0.0.1:${server.port}${path}`, {
-      origin
-    });
-    await once(socket, 'open');
-    return socket;
+  function openSocket(path: string, origin?: string) {
+    return openClientSocket(server.port, path, origin);
   }
 
   async function connectPage(handleStoreChange = jest.fn()) {

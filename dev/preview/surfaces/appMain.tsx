@@ -1,8 +1,10 @@
+import { ContainerRoot } from '@braidlight/client/src/app/ContainerRoot';
+
 import { HostConnection } from '../HostConnection';
 import { createPageRoot } from '../pageRoot';
 import { createContainerServices } from '../services/previewServices';
 import { observeForeground } from './foreground';
-import { loadCanvasKit, loadFonts } from './graphics';
+import { loadFonts } from './graphics';
 
 /** react-native-web derives `AppState` from the Page Visibility API. */
 function setAppState(isForeground: boolean): void {
@@ -13,10 +15,7 @@ function setAppState(isForeground: boolean): void {
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
-await Promise.all([loadCanvasKit(), loadFonts()]);
-const { ContainerRoot } =
-  await import('@braidlight/client/src/app/ContainerRoot');
-
+await loadFonts();
 const connection = new HostConnection();
 const services = await createContainerServices(connection);
 createPageRoot().render(<ContainerRoot services={services} />);
