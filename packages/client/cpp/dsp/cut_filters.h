@@ -10,8 +10,8 @@ namespace braidlight {
 /// The low cut and the high cut in series, each 12 dB per octave. Render thread only.
 ///
 /// While a cutoff moves, the filters run frame by frame. Otherwise they are one linear system with
-/// four states, and matrices advance it four frames at a time, which is twice as fast. With both
-/// cutoffs at the limits of hearing, the filters fade out and stop running.
+/// four states, and matrices advance it four frames at a time, with no frame waiting for the one
+/// before. With both cutoffs at the limits of hearing, the filters fade out and stop running.
 class CutFilters {
  public:
   explicit CutFilters(double sampleRate);

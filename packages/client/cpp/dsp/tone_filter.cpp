@@ -13,6 +13,7 @@ constexpr float kHighestCutoffHz = 15000.0F;
 ToneFilter::ToneFilter(double sampleRate) : designer_(sampleRate), pole_(sampleRate) {}
 
 void ToneFilter::reset() {
+  damping_.reset();
   pole_.reset();
   leftState_ = 0.0F;
   rightState_ = 0.0F;
@@ -22,7 +23,10 @@ void ToneFilter::process(const StereoBlock& input, float damping, Ramp gain,
                          StereoDelayLine& output) {
   constexpr float kMinCurvature = 1.0F / (kHighestCutoffHz * kHighestCutoffHz);
   constexpr float kMaxCurvature = 1.0F / (kLowestCutoffHz * kLowestCutoffHz);
-  pole_.setTarget(designer_.computePole(kMinCurvature + kMaxCurvature * damping * damping));
+  if (damping != damping_) {
+    damping_ = damping;
+    pole_.setTarget(designer_.computePole(kMinCurvature + kMaxCurvature * damping * damping));
+  }
   const Ramp pole = pole_.advanceBlock();
   if (pole.isConstant() && gain.isConstant()) {
     filterSettledBlock(input, pole.start, gain.start, output);

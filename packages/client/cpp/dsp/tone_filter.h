@@ -1,5 +1,7 @@
 #pragma once
 
+#include <optional>
+
 #include "dsp/audio_block.h"
 #include "dsp/delay_line.h"
 #include "dsp/one_pole.h"
@@ -24,6 +26,8 @@ class ToneFilter {
   void filterMovingBlock(const StereoBlock& input, Ramp pole, Ramp gain, StereoDelayLine& output);
 
   OnePoleDesigner designer_;
+  /// The value for which `pole_` has its target.
+  std::optional<float> damping_;
   SmoothedValue pole_;
   float leftState_ = 0.0F;
   float rightState_ = 0.0F;
