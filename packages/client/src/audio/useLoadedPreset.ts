@@ -3,6 +3,7 @@ import {
   type Preset,
   type PresetContent
 } from '@braidlight/logic';
+import { useCallback } from 'react';
 
 import { usePresetLibrary } from '../data/PresetLibraryProvider';
 import { useSettings } from '../data/SettingsProvider';
@@ -31,10 +32,13 @@ export function useLoadedPreset(): LoadedPresetControl {
   const { userPresets, factoryPresets } = usePresetLibrary();
   const { updateSettings } = useSettings();
 
-  function loadPreset(preset: Preset): void {
-    editor.loadPreset(preset);
-    updateSettings({ lastPresetId: preset.id });
-  }
+  const loadPreset = useCallback(
+    (preset: Preset) => {
+      editor.loadPreset(preset);
+      updateSettings({ lastPresetId: preset.id });
+    },
+    [editor, updateSettings]
+  );
 
   function loadAdjacentPreset(step: 1 | -1): void {
     const presets = [...userPresets, ...factoryPresets];
@@ -48,21 +52,24 @@ export function useLoadedPreset(): LoadedPresetControl {
     }
   }
 
-  function getCurrentContent(): PresetContent {
+  const getCurrentContent = useCallback(() => {
     const state = store.refreshState();
     return convertValuesToPresetContent(
       state.baseValues,
       getInstanceVisualMode(state)
     );
-  }
+  }, [store]);
 
-  function markPresetSaved(preset: Preset): void {
-    store.sendCommand((unit) =>
-      unit.setLoadedPreset(convertToLoadedPreset(preset))
-    );
-    store.refreshState();
-    updateSettings({ lastPresetId: preset.id });
-  }
+  const markPresetSaved = useCallback(
+    (preset: Preset) => {
+      store.sendCommand((unit) =>
+        unit.setLoadedPreset(convertToLoadedPreset(preset))
+      );
+      store.refreshState();
+      updateSettings({ lastPresetId: preset.id });
+    },
+    [store, updateSettings]
+  );
 
   return {
     loadedPreset: useAudioUnitState((state) => state.loadedPreset),

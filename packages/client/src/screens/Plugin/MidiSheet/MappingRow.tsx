@@ -1,5 +1,9 @@
-import { PARAMETERS_BY_KEY, type ParameterKey } from '@braidlight/logic';
-import { useState, type ReactElement } from 'react';
+import {
+  PARAMETERS_BY_KEY,
+  type MidiMapping,
+  type ParameterKey
+} from '@braidlight/logic';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,31 +15,32 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import { MappingDetails } from './MappingDetails';
 import { MappingSummary } from './MappingSummary';
 import { describeControl } from './midiText';
-import type { MappingEditor } from './useMappingEditor';
+import type { LearnStatus, MappingActions } from './useMappingEditor';
 
 interface MappingRowProps {
   paramKey: ParameterKey;
-  editor: MappingEditor;
+  mapping: MidiMapping | undefined;
+  /** Null unless the latest Learn was for this parameter. */
+  learnStatus: LearnStatus | null;
+  actions: MappingActions;
 }
 
-export function MappingRow({
+export const MappingRow = memo(function MappingRow({
   paramKey,
-  editor
+  mapping,
+  learnStatus,
+  actions
 }: MappingRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const name = t(`parameters.${paramKey}`);
-  const mapping = editor.mappings.find((entry) => entry.paramKey === paramKey);
-  const isLearnTarget = editor.learnKey === paramKey;
-  const isListening = isLearnTarget && editor.isListening;
-  const hasTimedOut = isLearnTarget && editor.hasTimedOut;
+  const isListening = learnStatus?.isListening;
+  const hasTimedOut = learnStatus?.hasTimedOut;
   const acceptsPads = PARAMETERS_BY_KEY[paramKey].scale === 'boolean';
   const prompt = t(acceptsPads ? 'midiSheet.padPrompt' : 'midiSheet.prompt');
   useAnnouncement(isListening ? prompt : null);
-  useAnnouncement(
-    isLearnTarget && mapping ? describeControl(t, mapping) : null
-  );
+  useAnnouncement(learnStatus && mapping ? describeControl(t, mapping) : null);
   useAnnouncement(hasTimedOut ? t('midiSheet.timedOut') : null);
 
   function renderButton(
@@ -56,11 +61,11 @@ export function MappingRow({
 
   function renderContent(): ReactElement {
     if (isListening) {
-      const status = `${prompt} ${editor.remainingSec}`;
+      const status = `${prompt} ${learnStatus.remainingSec}`;
       return (
         <>
           <MappingSummary name={name} status={status} />
-          {renderButton('cancel', editor.cancelLearn)}
+          {renderButton('cancel', actions.cancelLearn)}
         </>
       );
     }
@@ -75,14 +80,14 @@ export function MappingRow({
               onToggle: () => setIsExpanded(!isExpanded)
             }}
           />
-          {renderButton('clear', () => editor.clearMapping(paramKey))}
+          {renderButton('clear', () => actions.clearMapping(paramKey))}
         </>
       );
     }
     return (
       <>
         <MappingSummary name={name} />
-        {renderButton('learn', () => editor.startLearn(paramKey))}
+        {renderButton('learn', () => actions.startLearn(paramKey))}
       </>
     );
   }
@@ -100,12 +105,12 @@ export function MappingRow({
       {mapping && isExpanded && (
         <MappingDetails
           mapping={mapping}
-          onChange={(changes) => editor.editMapping(paramKey, changes)}
+          onChange={(changes) => actions.editMapping(paramKey, changes)}
         />
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -32,7 +32,7 @@ const GROUPS = [
 
 export function MidiSheet(placement: SheetPlacement): ReactElement {
   const { t } = useTranslation();
-  const editor = useMappingEditor();
+  const { mappings, learnStatus, actions } = useMappingEditor();
   const isBesideField = placement.frame.x > 0;
 
   return (
@@ -41,7 +41,7 @@ export function MidiSheet(placement: SheetPlacement): ReactElement {
       isDimmed={!isBesideField}
       title={t('midiSheet.title')}
       headerContent={<LastControl />}>
-      {editor.mappings.length === 0 && (
+      {mappings.length === 0 && (
         <Notice
           icon='piano'
           message={t('midiSheet.empty')}
@@ -53,7 +53,15 @@ export function MidiSheet(placement: SheetPlacement): ReactElement {
           {titleKey && <SectionTitle>{t(titleKey)}</SectionTitle>}
           <Card>
             {paramKeys.map((paramKey) => (
-              <MappingRow key={paramKey} paramKey={paramKey} editor={editor} />
+              <MappingRow
+                key={paramKey}
+                paramKey={paramKey}
+                mapping={mappings.find((entry) => entry.paramKey === paramKey)}
+                learnStatus={
+                  learnStatus.paramKey === paramKey ? learnStatus : null
+                }
+                actions={actions}
+              />
             ))}
           </Card>
         </View>

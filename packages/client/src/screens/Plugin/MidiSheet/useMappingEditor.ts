@@ -6,7 +6,7 @@ import {
   type ParameterKey
 } from '@braidlight/logic';
 import { useMachine } from '@xstate/react';
-import { useEffect } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCommonServices } from '../../../app/ServicesContext';
@@ -25,17 +25,25 @@ export type MappingChanges = Partial<
   Pick<MidiMapping, 'min' | 'max' | 'channel' | 'controlMode'>
 >;
 
-export interface MappingEditor {
-  mappings: readonly MidiMapping[];
-  /** The parameter of the latest Learn, which the next three fields describe. */
-  learnKey: ParameterKey | null;
+export interface LearnStatus {
+  paramKey: ParameterKey | null;
   isListening: boolean;
   hasTimedOut: boolean;
   remainingSec: number;
+}
+
+export interface MappingActions {
   startLearn: (paramKey: ParameterKey) => void;
   cancelLearn: () => void;
   editMapping: (paramKey: ParameterKey, changes: MappingChanges) => void;
   clearMapping: (paramKey: ParameterKey) => void;
+}
+
+interface MappingEditor {
+  mappings: readonly MidiMapping[];
+  /** Of the latest Learn. */
+  learnStatus: LearnStatus;
+  actions: MappingActions;
 }
 
 /** Connects the Learn machine to the instance, the stored mappings and the dialogs. */
@@ -53,16 +61,19 @@ export function useMappingEditor(): MappingEditor {
     );
   }
 
-  function applyUpdate(update: MappingsUpdate): void {
-    try {
-      updateMappings(update);
-    } catch {
-      showMessage({
-        title: t('midiSheet.saveFailed.title'),
-        message: t('midiSheet.saveFailed.message')
-      });
-    }
-  }
+  const applyUpdate = useCallback(
+    (update: MappingsUpdate) => {
+      try {
+        updateMappings(update);
+      } catch {
+        showMessage({
+          title: t('midiSheet.saveFailed.title'),
+          message: t('midiSheet.saveFailed.message')
+        });
+      }
+    },
+    [showMessage, t, updateMappings]
+  );
 
   // The machine keeps the first render's effects, so they read only values that never change.
   const [state, send] = useMachine(midiLearnMachine, {
@@ -94,21 +105,34 @@ export function useMappingEditor(): MappingEditor {
     }
   }, [isVisible, send]);
 
+  const actions = useMemo(
+    (): MappingActions => ({
+      startLearn: (paramKey) => send({ type: 'learn', paramKey }),
+      cancelLearn: () => send({ type: 'cancel' }),
+      editMapping: (key, changes) => {
+        const mapping = reloadMappings().find(
+          ({ paramKey }) => paramKey === key
+        );
+        if (mapping) {
+          send({ type: 'submit', mapping: { ...mapping, ...changes } });
+        }
+      },
+      clearMapping: (key) =>
+        applyUpdate((stored) =>
+          stored.filter(({ paramKey }) => paramKey !== key)
+        )
+    }),
+    [applyUpdate, reloadMappings, send]
+  );
+
   return {
     mappings,
-    learnKey: state.context.paramKey,
-    isListening: state.matches({ armed: 'listening' }),
-    hasTimedOut: state.matches('timedOut'),
-    remainingSec: state.context.remainingSec,
-    startLearn: (paramKey) => send({ type: 'learn', paramKey }),
-    cancelLearn: () => send({ type: 'cancel' }),
-    editMapping: (key, changes) => {
-      const mapping = reloadMappings().find(({ paramKey }) => paramKey === key);
-      if (mapping) {
-        send({ type: 'submit', mapping: { ...mapping, ...changes } });
-      }
-    },
-    clearMapping: (key) =>
-      applyUpdate((stored) => stored.filter(({ paramKey }) => paramKey !== key))
+    actions,
+    learnStatus: {
+      paramKey: state.context.paramKey,
+      isListening: state.matches({ armed: 'listening' }),
+      hasTimedOut: state.matches('timedOut'),
+      remainingSec: state.context.remainingSec
+    }
   };
 }

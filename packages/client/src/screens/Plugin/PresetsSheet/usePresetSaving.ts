@@ -1,4 +1,5 @@
 import type { Preset } from '@braidlight/logic';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLoadedPreset } from '../../../audio/useLoadedPreset';
@@ -31,9 +32,12 @@ export function usePresetSaving(): PresetSaving {
     });
   }
 
-  async function writeSoundToPreset({ id }: Preset): Promise<void> {
-    markPresetSaved(await store.overwrite(id, getCurrentContent()));
-  }
+  const writeSoundToPreset = useCallback(
+    async ({ id }: Preset) => {
+      markPresetSaved(await store.overwrite(id, getCurrentContent()));
+    },
+    [getCurrentContent, markPresetSaved, store]
+  );
 
   return {
     modifiedUserPreset: isModified

@@ -1,16 +1,14 @@
-import type { MidiMapping } from '@braidlight/logic';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../../test/fakeServices';
-import {
-  advanceFrames,
-  advanceTime,
-  installFakeFrames
-} from '../../../../../test/frames';
+import { advanceTime, installFakeFrames } from '../../../../../test/frames';
 import { dragSlider } from '../../../../../test/gestures';
 import {
-  closeSheet,
-  createUntitledInstance,
+  DAMPING_MAPPING,
+  MIX_MAPPING,
+  renderMidiSheet
+} from '../../../../../test/midiSheet';
+import {
   getParameter,
   openSheet,
   pressButton,
@@ -25,45 +23,6 @@ import {
 installFakeFrames();
 
 const EMPTY_MESSAGE = 'No mappings yet — tap Learn, then move a control.';
-
-const MIX_MAPPING: MidiMapping = {
-  id: '0b6f3c52-6f0e-4c57-9d55-3a1f6c1d2e01',
-  paramKey: 'mix',
-  channel: 1,
-  cc: 21,
-  min: 0,
-  max: 1,
-  controlMode: 'absolute'
-};
-const DAMPING_MAPPING: MidiMapping = {
-  ...MIX_MAPPING,
-  id: '0b6f3c52-6f0e-4c57-9d55-3a1f6c1d2e02',
-  paramKey: 'damping',
-  channel: 2
-};
-
-async function renderMidiSheet(storedMappings: MidiMapping[] = []) {
-  const services = createFakeServices();
-  const instance = createUntitledInstance();
-  const storage = services.keyValueStorage;
-  writeMidiMappings(storage, storedMappings);
-  const { setVisibility } = await renderPlugin({ instance, services });
-  await openSheet('MIDI');
-
-  async function sendMidi(bytes: number[]) {
-    instance.receiveMidiBytes(bytes);
-    await advanceFrames();
-  }
-
-  return {
-    instance,
-    storage,
-    setVisibility,
-    sendControlChange: (cc: number, value: number, channel = 1) =>
-      sendMidi([0xb0 + channel - 1, cc, value]),
-    tapPad: (note: number) => sendMidi([0x90, note, 100, 0x80, note, 0])
-  };
-}
 
 describe('the MIDI sheet', () => {
   it('says what to do when there are no mappings', async () => {
@@ -87,150 +46,6 @@ describe('the MIDI sheet', () => {
     await sendControlChange(74, 10, 3);
 
     expect(screen.getByText('Last: CC 74 · Channel 3')).toBeOnTheScreen();
-  });
-});
-
-describe('Learn', () => {
-  it('acceptance check 8: shows CC 21 as the mapping of Size', async () => {
-    const { sendControlChange } = await renderMidiSheet();
-    await pressButton('Learn Size');
-
-    await sendControlChange(21, 64);
-
-    expect(screen.getByLabelText('Size, CC 21')).toBeOnTheScreen();
-  });
-
-  it('acceptance check 8: lets CC 21 sweep Size across its range', async () => {
-    const { instance, sendControlChange } = await renderMidiSheet();
-    await pressButton('Learn Size');
-    await sendControlChange(21, 64);
-
-    const sizes = [];
-    for (const value of [0, 64, 127]) {
-      await sendControlChange(21, value);
-      sizes.push(getParameter(instance, 'size'));
-    }
-
-    expect(sizes).toEqual([0, expect.closeTo(0.5), 1]);
-  });
-
-  it('binds a pad that toggles Freeze', async () => {
-    const { instance, tapPad } = await renderMidiSheet();
-    await pressButton('Learn Freeze');
-    await tapPad(36);
-
-    await tapPad(36);
-
-    expect(getParameter(instance, 'freezeEnabled')).toBe(1);
-  });
-
-  it('binds the parameter that was armed last', async () => {
-    const { storage, sendControlChange } = await renderMidiSheet();
-    await pressButton('Learn Size');
-    await pressButton('Learn Decay');
-
-    await sendControlChange(21, 64);
-
-    expect(readMidiMappings(storage)).toMatchObject([{ paramKey: 'decaySec' }]);
-  });
-
-  it('ignores a snapshot that still holds the control of the previous Learn', async () => {
-    const { instance, storage } = await renderMidiSheet();
-    await pressButton('Learn Size');
-    instance.receiveMidiBytes([0xb0, 21, 64]);
-    const oldSnapshot = instance.getSnapshot();
-    jest.spyOn(instance, 'getSnapshot').mockReturnValue(oldSnapshot);
-
-    await pressButton('Learn Decay');
-
-    expect(readMidiMappings(storage)).toEqual([]);
-  });
-
-  it('counts down the seconds', async () => {
-    await renderMidiSheet();
-    await pressButton('Learn Size');
-
-    await advanceTime(1000);
-
-    expect(screen.getByText('Move a control… 9')).toBeOnTheScreen();
-  });
-
-  it('times out after 10 s', async () => {
-    await renderMidiSheet();
-    await pressButton('Learn Size');
-
-    await advanceTime(10_000);
-
-    expect(screen.getByText(/^No control arrived/)).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['Cancel is pressed', () => pressButton('Cancel learning Size')],
-    ['the sheet closes', closeSheet]
-  ])('resumes the mappings when %s', async (_, stopLearning) => {
-    const { instance, sendControlChange } = await renderMidiSheet([
-      MIX_MAPPING
-    ]);
-    await pressButton('Learn Size');
-
-    await stopLearning();
-    await sendControlChange(21, 127);
-
-    expect(getParameter(instance, 'mix')).toBe(1);
-  });
-
-  it('resumes the mappings when the view hides', async () => {
-    const view = await renderMidiSheet([MIX_MAPPING]);
-    await pressButton('Learn Size');
-
-    await view.setVisibility(false);
-    await view.sendControlChange(21, 127);
-
-    expect(getParameter(view.instance, 'mix')).toBe(1);
-  });
-});
-
-describe('learning a control that is already mapped', () => {
-  async function renderReassignment() {
-    const view = await renderMidiSheet([MIX_MAPPING]);
-    await pressButton('Learn Size');
-    await view.sendControlChange(21, 64);
-    return view;
-  }
-
-  it('reassigns it after a confirmation', async () => {
-    const { storage } = await renderReassignment();
-
-    await pressButton('Reassign');
-
-    expect(readMidiMappings(storage)).toMatchObject([
-      { paramKey: 'size', cc: 21 }
-    ]);
-  });
-
-  it('changes nothing if the user declines', async () => {
-    const { storage } = await renderReassignment();
-
-    await pressButton('Cancel');
-
-    expect(readMidiMappings(storage)).toEqual([MIX_MAPPING]);
-  });
-
-  it('keeps the control from moving its old parameter during the question', async () => {
-    const { instance, sendControlChange } = await renderReassignment();
-
-    await sendControlChange(21, 127);
-
-    expect(getParameter(instance, 'mix')).toBeCloseTo(0.3);
-  });
-
-  it('resumes the mappings when the view hides during the question', async () => {
-    const view = await renderReassignment();
-
-    await view.setVisibility(false);
-    await view.sendControlChange(21, 127);
-
-    expect(getParameter(view.instance, 'mix')).toBe(1);
   });
 });
 

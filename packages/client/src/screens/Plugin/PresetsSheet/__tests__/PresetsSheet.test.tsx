@@ -1,17 +1,23 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createPluginInstance } from '../../../../../../../dev/addon/createPluginInstance';
-import {
-  createFakeServices,
-  createMemoryPresetStore
-} from '../../../../../test/fakeServices';
-import { advanceFrames, installFakeFrames } from '../../../../../test/frames';
+import { createFakeServices } from '../../../../../test/fakeServices';
+import { installFakeFrames } from '../../../../../test/frames';
 import { performDrag } from '../../../../../test/gestures';
+import {
+  deletePreset,
+  expectTitle,
+  getSheet,
+  openPresetMenu,
+  renderPresetsSheet,
+  renderSavedPreset,
+  saveAs,
+  selectPreset
+} from '../../../../../test/presetsSheet';
 import { renderContainer } from '../../../../../test/renderContainer';
 import {
   automateParameter,
   closeSheet,
-  createUntitledInstance,
   layOutPlugin,
   openSheet,
   pressButton,
@@ -21,54 +27,6 @@ import { PluginRoot } from '../../../../app/PluginRoot';
 import { readSettings } from '../../../../data/settingsStorage';
 
 installFakeFrames();
-
-function getSheet() {
-  return within(screen.getByTestId('sheet'));
-}
-
-function expectTitle(title: string) {
-  expect(
-    screen.getByLabelText(`Preset: ${title}`, { includeHiddenElements: true })
-  ).toBeOnTheScreen();
-}
-
-async function selectPreset(name: string) {
-  fireEvent.press(getSheet().getByLabelText(name));
-  await advanceFrames();
-}
-
-function openPresetMenu(name: string) {
-  fireEvent(getSheet().getByLabelText(name), 'longPress');
-}
-
-async function submitName(name: string) {
-  fireEvent.changeText(screen.getByLabelText('Preset name'), name);
-  await pressButton('Save');
-}
-
-async function saveAs(name: string) {
-  await pressButton('Save as');
-  await submitName(name);
-}
-
-async function deletePreset(name: string) {
-  openPresetMenu(name);
-  await pressButton('Delete');
-  await pressButton('Delete');
-}
-
-async function renderPresetsSheet() {
-  const view = await renderPlugin();
-  await openSheet('Presets');
-  return { ...view, store: createMemoryPresetStore(view.services.fileSystem) };
-}
-
-/** The sheet is open, and the user preset "Hall Drift" is loaded. */
-async function renderSavedPreset() {
-  const view = await renderPresetsSheet();
-  await saveAs('Hall Drift');
-  return { ...view, presetId: view.instance.getLoadedPreset()!.id };
-}
 
 describe('the plugin view beside the container app', () => {
   async function renderBothSurfaces() {
@@ -162,32 +120,6 @@ describe('the list', () => {
   });
 });
 
-describe('the arrows', () => {
-  it('step from the last user preset to the first factory preset', async () => {
-    await renderSavedPreset();
-
-    await pressButton('Next preset');
-
-    expectTitle('Woven Hall');
-  });
-
-  it('wrap from the first preset to the last', async () => {
-    await renderPlugin();
-
-    await pressButton('Previous preset');
-
-    expectTitle('Ember Dust');
-  });
-
-  it('step back from an untitled sound to the last preset', async () => {
-    await renderPlugin({ instance: createUntitledInstance() });
-
-    await pressButton('Previous preset');
-
-    expectTitle('Ember Dust');
-  });
-});
-
 describe('saving', () => {
   it('loads the new preset, unmodified', async () => {
     const { instance } = await renderPresetsSheet();
@@ -251,66 +183,5 @@ describe('saving', () => {
     await pressButton('OK');
 
     expectTitle('Hall Drift, modified');
-  });
-});
-
-describe('the loaded preset', () => {
-  it('becomes "Untitled", with the same sound, when it is deleted', async () => {
-    const { instance } = await renderSavedPreset();
-    const { baseValues } = instance.getSnapshot()!;
-
-    await deletePreset('Hall Drift');
-
-    expectTitle('Untitled');
-    expect(instance.getSnapshot()?.baseValues).toEqual(baseValues);
-  });
-
-  it('takes a name given on another surface and keeps its edits', async () => {
-    const view = await renderSavedPreset();
-    await automateParameter(view.instance, 'decaySec', 6);
-    await view.setVisibility(false);
-
-    await view.store.rename(view.presetId, 'Long Drift');
-    await view.setVisibility(true);
-
-    expectTitle('Long Drift, modified');
-  });
-
-  it('counts as modified once another instance overwrites it', async () => {
-    const { store, presetId, setVisibility } = await renderSavedPreset();
-    const { factoryPresets } = await store.list();
-    await setVisibility(false);
-
-    await store.overwrite(presetId, factoryPresets[1]!);
-    await setVisibility(true);
-
-    expectTitle('Hall Drift, modified');
-  });
-
-  it('is "Untitled", with the saved sound, in a host state restored after its deletion', async () => {
-    const { instance } = await renderSavedPreset();
-    const hostState = instance.getState();
-    const { baseValues } = instance.getSnapshot()!;
-    await selectPreset('Close Room');
-    await deletePreset('Hall Drift');
-
-    instance.restoreState(hostState);
-    await advanceFrames();
-
-    expectTitle('Untitled');
-    expect(instance.getSnapshot()?.baseValues).toEqual(baseValues);
-  });
-
-  it('keeps its name when it was saved after the view listed the presets', async () => {
-    const { instance, store } = await renderPresetsSheet();
-    const loadedPreset = instance.getLoadedPreset()!;
-    const { id, name } = await store.duplicate(loadedPreset.id);
-    const otherInstance = createPluginInstance();
-    otherInstance.setLoadedPreset({ ...loadedPreset, id, name });
-
-    instance.restoreState(otherInstance.getState());
-    await advanceFrames();
-
-    expectTitle('Woven Hall 2');
   });
 });
