@@ -1,0 +1,3 @@
+import { buildAddon } from '../../dev/addon/buildAddon';
+
+export default buildAddon;
