@@ -1,7 +1,6 @@
 /** Code points in the bundled Lucide icon font. */
 export const ICON_CODE_POINTS = {
   arrowUpRight: 0xe04d,
-  audioWaveform: 0xe55b,
   bookOpen: 0xe05f,
   bug: 0xe20c,
   check: 0xe06c,
@@ -12,22 +11,16 @@ export const ICON_CODE_POINTS = {
   circleAlert: 0xe077,
   circleX: 0xe084,
   copy: 0xe09e,
-  download: 0xe0b2,
   ellipsis: 0xe0b6,
-  eraser: 0xe28f,
-  history: 0xe1f5,
   info: 0xe0f9,
   lifeBuoy: 0xe101,
   list: 0xe106,
   lock: 0xe10b,
-  lockOpen: 0xe10c,
-  minus: 0xe11c,
   orbit: 0xe3e7,
   pause: 0xe12e,
   pencil: 0xe1f9,
   piano: 0xe561,
   plug: 0xe37f,
-  plus: 0xe13d,
   redo: 0xe2a0,
   rotateCw: 0xe149,
   save: 0xe14d,
@@ -42,7 +35,6 @@ export const ICON_CODE_POINTS = {
   trash: 0xe18e,
   undo: 0xe2a1,
   waves: 0xe283,
-  wifiOff: 0xe1af,
   x: 0xe1b2
 } as const;
 
