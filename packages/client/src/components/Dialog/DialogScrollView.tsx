@@ -78,7 +78,6 @@ const styles = StyleSheet.create({
     bottom: 2,
     alignSelf: 'center',
     paddingHorizontal: SPACING.sm,
-    borderRadius: SPACING.sm,
-    pointerEvents: 'none'
+    borderRadius: SPACING.sm
   }
 });

@@ -2,7 +2,6 @@ import type { Preset } from '@braidlight/logic';
 import {
   useCallback,
   useEffect,
-  useRef,
   type ReactElement,
   type ReactNode
 } from 'react';
@@ -10,8 +9,7 @@ import {
   FlatList,
   StyleSheet,
   View,
-  type ListRenderItemInfo,
-  type TextInput
+  type ListRenderItemInfo
 } from 'react-native';
 
 import { SPACING } from '../../configs/theme';
@@ -64,13 +62,13 @@ export function PresetList({
     usePresetListItems();
   const {
     listRef,
+    searchRef,
     isSearchPinned,
     getItemLayout,
     measureViewport,
     measureHeader
   } = usePresetListLayout(items, loadedPresetId);
   const showPresetMenu = usePresetMenu({ onOverwritePreset });
-  const searchRef = useRef<TextInput>(null);
 
   useEffect(() => {
     if (isVisible) {

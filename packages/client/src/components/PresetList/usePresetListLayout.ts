@@ -1,5 +1,10 @@
 import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
-import type { FlatList, FlatListProps, LayoutChangeEvent } from 'react-native';
+import type {
+  FlatList,
+  FlatListProps,
+  LayoutChangeEvent,
+  TextInput
+} from 'react-native';
 
 import { usePresetLibrary } from '../../data/PresetLibraryProvider';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -17,6 +22,7 @@ const MIN_HEIGHT_FOR_PINNED_SEARCH =
 
 interface PresetListLayout {
   listRef: RefObject<FlatList<PresetListItem> | null>;
+  searchRef: RefObject<TextInput | null>;
   isSearchPinned: boolean;
   /** Undefined where text scales, because the list then has to measure its rows. */
   getItemLayout: FlatListProps<PresetListItem>['getItemLayout'];
@@ -32,15 +38,13 @@ export function usePresetListLayout(
   const { allowFontScaling } = useTheme();
   const { status } = usePresetLibrary();
   const listRef = useRef<FlatList<PresetListItem>>(null);
+  const searchRef = useRef<TextInput>(null);
   const hasOpened = useRef(false);
-  const [initialViewportHeight, setInitialViewportHeight] = useState<
-    number | null
-  >(null);
+  const [viewportHeight, setViewportHeight] = useState<number | null>(null);
   const [headerHeight, setHeaderHeight] = useState<number | null>(null);
 
-  // A later resize must not move the search field, which would lose its focus.
   const isSearchPinned =
-    (initialViewportHeight ?? Infinity) >= MIN_HEIGHT_FOR_PINNED_SEARCH;
+    (viewportHeight ?? Infinity) >= MIN_HEIGHT_FOR_PINNED_SEARCH;
   const startOffset =
     (headerHeight ?? 0) + (isSearchPinned ? 0 : SEARCH_BAR_HEIGHT);
 
@@ -55,7 +59,7 @@ export function usePresetListLayout(
   const canScroll =
     getItemLayout !== undefined &&
     status !== 'loading' &&
-    initialViewportHeight !== null &&
+    viewportHeight !== null &&
     headerHeight !== null;
   useEffect(() => {
     if (!canScroll || hasOpened.current) {
@@ -74,11 +78,13 @@ export function usePresetListLayout(
 
   return {
     listRef,
+    searchRef,
     isSearchPinned,
     getItemLayout,
     measureViewport: ({ nativeEvent: { layout } }) => {
-      if (layout.height > 0) {
-        setInitialViewportHeight((height) => height ?? layout.height);
+      // A host may resize the view for the keyboard, and moving the search field would drop its focus.
+      if (layout.height > 0 && !searchRef.current?.isFocused()) {
+        setViewportHeight(layout.height);
       }
     },
     measureHeader: ({ nativeEvent: { layout } }) =>

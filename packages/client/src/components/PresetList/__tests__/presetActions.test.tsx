@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createServicesWithPresets,
@@ -119,6 +119,15 @@ describe('Duplicate', () => {
     await pressControls('Duplicate');
 
     expect(screen.getByText('Added “Hall Drift 2” to User')).toBeOnTheScreen();
+  });
+
+  it('removes the toast after 4 seconds', async () => {
+    await openMenu();
+    await pressControls('Duplicate');
+
+    await act(() => jest.advanceTimersByTimeAsync(4000));
+
+    expect(screen.queryByText(/^Added/)).toBeNull();
   });
 });
 

@@ -9,7 +9,7 @@ import {
 beforeEach(() => jest.useFakeTimers());
 
 describe('the Guide tab', () => {
-  it('is the first screen', async () => {
+  it('opens with the steps for adding the effect', async () => {
     await renderContainer(createFakeServices());
 
     expect(screen.getByText('Add Braidlight to a track')).toBeOnTheScreen();
