@@ -82,7 +82,7 @@ export function PresetList({
       searchRef.current?.blur();
       showPresetMenu(preset);
     },
-    [showPresetMenu]
+    [searchRef, showPresetMenu]
   );
 
   function renderItem({
