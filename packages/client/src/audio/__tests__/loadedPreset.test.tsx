@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { createPluginInstance } from '../../../../../dev/addon/createPluginInstance';
 import { advanceFrames, installFakeFrames } from '../../../test/frames';
 import {
@@ -100,5 +102,26 @@ describe('the loaded preset', () => {
     await advanceFrames();
 
     expectTitle('Woven Hall 2');
+  });
+});
+
+describe('the visual mode', () => {
+  it("stays at the user's setting when a livelier preset loads", async () => {
+    await renderPlugin();
+    await pressButton('Visuals: Expressive');
+    await pressButton('Visuals: Calm');
+
+    await pressButton('Next preset');
+
+    expect(screen.getByLabelText('Visuals: Still')).toBeOnTheScreen();
+  });
+
+  it("follows an instance that is calmer than the user's setting", async () => {
+    const instance = createPluginInstance();
+    instance.setVisualMode(1);
+
+    await renderPlugin({ instance });
+
+    expect(screen.getByLabelText('Visuals: Calm')).toBeOnTheScreen();
   });
 });
