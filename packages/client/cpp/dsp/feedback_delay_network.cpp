@@ -48,8 +48,10 @@ void FeedbackDelayNetwork::reset() {
   outputTaps_.reset();
   lines_.reset();
   resizeCrossfade_.reset();
+  random_.reset();
+  isLineInverted_ = {};
   hasLengths_ = false;
-  staleLineCount_ = 0;
+  pendingResizeCount_ = 0;
   blocksUntilResize_ = 0;
   resizingLineIndex_ = 0;
 }
@@ -71,46 +73,62 @@ void FeedbackDelayNetwork::process(const WeightedSpans& input, const EffectParam
   mixToStereo(output, outputTaps_.read(lines_), 1.0F, output);
 }
 
+/// A line that grows replays audio. If Size repeats a movement, the copies can add in phase and
+/// make the loop diverge. So each line takes a random polarity with its new length, which
+/// decorrelates the copy, and a second round restores the polarities once Size is still.
 void FeedbackDelayNetwork::updateLengths(float size) {
   if (!hasLengths_) {
     lengths_ = computeLineLengths(size, sampleRate_);
   } else if (size != size_) {
-    staleLineCount_ = kLineCount;
+    pendingResizeCount_ = 2 * kLineCount;
   }
   size_ = size;
   hasLengths_ = true;
 
   if (blocksUntilResize_ > 0) {
     --blocksUntilResize_;
-  } else if (staleLineCount_ > 0) {
-    --staleLineCount_;
+  } else if (pendingResizeCount_ > 0) {
+    --pendingResizeCount_;
     resizingLineIndex_ = (resizingLineIndex_ + 1) % kLineCount;
     previousLengthSampleCount_ = lengths_[resizingLineIndex_];
     lengths_[resizingLineIndex_] = computeLineLength(resizingLineIndex_, size, sampleRate_);
+    wasLineInverted_ = isLineInverted_[resizingLineIndex_];
+    isLineInverted_[resizingLineIndex_] =
+        pendingResizeCount_ >= kLineCount && random_.generateBipolar() < 0.0F;
     resizeCrossfade_.startFadeIn();
     blocksUntilResize_ = convertToBlockCount(kResizeIntervalSec, sampleRate_);
   }
 }
 
-/// Returns the line's next block: in `storage` if it is interpolated, otherwise in place.
-const float* FeedbackDelayNetwork::readLine(int lineIndex, int lengthSampleCount,
-                                            MonoBlock& storage) const {
-  if (lineIndex >= DelayModulator::kModulatedLineCount) {
-    return lines_.read(lengthSampleCount, lineIndex);
+/// Returns the line's next block: in `storage` if it is interpolated or inverted, otherwise in
+/// place.
+inline const float* FeedbackDelayNetwork::readLine(int lineIndex, int lengthSampleCount,
+                                                   bool isInverted, MonoBlock& storage) const {
+  const float* span = storage.data();
+  if (lineIndex < DelayModulator::kModulatedLineCount) {
+    modulator_.read(lines_, lineIndex, lengthSampleCount, storage);
+  } else {
+    span = lines_.read(lengthSampleCount, lineIndex);
   }
-  modulator_.read(lines_, lineIndex, lengthSampleCount, storage);
+  if (!isInverted) {
+    return span;
+  }
+  for (int frameIndex = 0; frameIndex < kBlockFrameCount; frameIndex += kLaneCount) {
+    storeFloat4(&storage[frameIndex], -loadFloat4(span + frameIndex));
+  }
   return storage.data();
 }
 
 LineSpans FeedbackDelayNetwork::readLines(LineBlocks& storage) {
   LineSpans spans{};
   for (int lineIndex = 0; lineIndex < kLineCount; ++lineIndex) {
-    spans[lineIndex] = readLine(lineIndex, lengths_[lineIndex], storage[lineIndex]);
+    spans[lineIndex] =
+        readLine(lineIndex, lengths_[lineIndex], isLineInverted_[lineIndex], storage[lineIndex]);
   }
   if (resizeCrossfade_.isRamping()) {
     MonoBlock previousStorage;
     const float* previous =
-        readLine(resizingLineIndex_, previousLengthSampleCount_, previousStorage);
+        readLine(resizingLineIndex_, previousLengthSampleCount_, wasLineInverted_, previousStorage);
     crossfadeLinearly(previous, spans[resizingLineIndex_], resizeCrossfade_.advanceBlock(),
                       storage[resizingLineIndex_]);
     spans[resizingLineIndex_] = storage[resizingLineIndex_].data();

@@ -1,11 +1,14 @@
 #pragma once
 
+#include <array>
+
 #include "dsp/audio_block.h"
 #include "dsp/damping_filter.h"
 #include "dsp/delay_modulator.h"
 #include "dsp/effect_parameters.h"
 #include "dsp/line_lengths.h"
 #include "dsp/line_mixing.h"
+#include "dsp/random_generator.h"
 #include "dsp/smoothed_value.h"
 #include "dsp/tap_bank.h"
 
@@ -24,7 +27,8 @@ class FeedbackDelayNetwork {
 
  private:
   void updateLengths(float size);
-  const float* readLine(int lineIndex, int lengthSampleCount, MonoBlock& storage) const;
+  const float* readLine(int lineIndex, int lengthSampleCount, bool isInverted,
+                        MonoBlock& storage) const;
   LineSpans readLines(LineBlocks& storage);
 
   double sampleRate_;
@@ -35,13 +39,16 @@ class FeedbackDelayNetwork {
 
   bool hasLengths_ = false;
   LineLengths lengths_{};
+  std::array<bool, kLineCount> isLineInverted_{};
+  RandomGenerator random_{1};
   float size_ = 0.0F;
-  int staleLineCount_ = 0;
+  int pendingResizeCount_ = 0;
   int blocksUntilResize_ = 0;
 
   SmoothedValue resizeCrossfade_;
   int resizingLineIndex_ = 0;
   int previousLengthSampleCount_ = 0;
+  bool wasLineInverted_ = false;
 };
 
 }  // namespace braidlight

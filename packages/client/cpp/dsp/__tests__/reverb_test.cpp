@@ -33,6 +33,21 @@ TEST(Reverb, HoldsItsLevelWhileFrozen) {
               measureLevelDb(output.sliceLeft(1.0, 2.0)), 0.2);
 }
 
+TEST(Reverb, DecaysWhileSizeAlternatesBetweenItsExtremes) {
+  Reverb reverb(kSampleRate, 0);
+
+  const Signal output =
+      processSignal(createNoise(1.0, 19.0), [&](StereoBlock& block, double timeSec) {
+        const float size = std::fmod(timeSec, 0.5) < 0.25 ? 1.0F : 0.0F;
+        reverb.process(StereoBlock(block),
+                       {.size = size, .baseSize = size, .decaySec = 60.0F, .damping = 0.0F}, block);
+      });
+
+  // Decay 60 s is 1 dB per second.
+  EXPECT_LT(measureLevelDb(output.sliceLeft(18.0, 20.0)),
+            measureLevelDb(output.sliceLeft(8.0, 10.0)) - 10.0);
+}
+
 TEST(Reverb, DoesNotAccumulateAnOffsetAtTheLongestDecay) {
   const Signal output = applyReverb(createConstant(1.0, 10.0), {.decaySec = 60.0F});
 
