@@ -47,7 +47,12 @@ Renderer::Renderer(double sampleRate, ParameterStore& store, SharedRenderState& 
 
 double Renderer::computeTailSec(const ParameterValues& baseValues) {
   // Depth is never negative, so outputs of 1 give the largest value of each target.
-  return EffectProcessor::computeTailSec(createEffectParameters(baseValues, {1.0F, 1.0F}));
+  EffectParameters longest = createEffectParameters(baseValues, {1.0F, 1.0F});
+  // A frozen tail never ends, but a host needs a finite time after which to end a bounce.
+  if (longest.isFrozen) {
+    longest.decaySec = kParameters[getIndex(ParameterAddress::kDecaySec)].max;
+  }
+  return EffectProcessor::computeTailSec(longest);
 }
 
 void Renderer::setTransport(const Transport& transport) {

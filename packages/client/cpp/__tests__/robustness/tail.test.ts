@@ -107,6 +107,12 @@ describe('the reported tail time', () => {
     ).toBeCloseTo(0.25);
   });
 
+  it('is that of the longest Decay while Freeze is on', () => {
+    expect(createInstance({ freezeEnabled: true }).getTailSec()).toBe(
+      createInstance({ decaySec: 60 }).getTailSec()
+    );
+  });
+
   it('is under three times the default Decay, so that a bounce gains little silence', () => {
     expect(createInstance().getTailSec()).toBeLessThan(3 * 2.3);
   });
