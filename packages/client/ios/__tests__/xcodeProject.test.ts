@@ -44,8 +44,14 @@ describe.each(TARGET_NAMES)('the %s target', (targetName) => {
 
   it('compiles exactly its own and the shared sources', () => {
     expect(listPhaseFilePaths(targetName, 'PBXSourcesBuildPhase')).toEqual(
-      listFilePaths(directories, /\.mm$/)
+      listFilePaths(directories, /\.(mm|swift)$/)
     );
+  });
+
+  it('compiles a Swift file, so that the Swift pods link', () => {
+    expect(
+      listPhaseFilePaths(targetName, 'PBXSourcesBuildPhase')
+    ).toContainEqual(expect.stringMatching(/\.swift$/));
   });
 
   it('copies exactly its own and the shared resources, and every font', () => {
