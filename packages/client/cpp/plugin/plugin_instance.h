@@ -1,14 +1,13 @@
 #pragma once
 
-#include <atomic>
 #include <cstdint>
 #include <functional>
 #include <memory>
 #include <mutex>
 #include <optional>
 #include <span>
-#include <thread>
 
+#include "plugin/echo_filter.h"
 #include "plugin/loaded_preset.h"
 #include "plugin/midi_router.h"
 #include "plugin/musical_clock.h"
@@ -99,7 +98,7 @@ class PluginInstance {
   MidiRouter midiRouter_{store_};
   SharedRenderState renderState_;
   std::unique_ptr<Renderer> renderer_;
-  std::atomic<std::thread::id> publishingThreadId_{std::thread::id{}};
+  EchoFilter echoFilter_;
 
   /// Guards the members below, the store's transactions and `MidiRouter::setMappings`.
   mutable std::mutex mutex_;

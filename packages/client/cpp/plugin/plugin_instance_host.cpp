@@ -10,8 +10,6 @@
 
 namespace braidlight {
 
-static_assert(std::atomic<std::thread::id>::is_always_lock_free);
-
 PluginInstance::PluginInstance() {
   loadFactoryPreset(0);
   // The host reads the initial values itself.
@@ -62,6 +60,7 @@ bool PluginInstance::restoreState(const StoredRecord& record) {
   const std::scoped_lock lock(mutex_);
   replaceLoadedPreset(state->preset);
   visualMode_ = state->visualMode;
+  echoFilter_.reset();
   const ParameterStore::Transaction transaction(store_);
   for (int address = 0; address < kParameterCount; ++address) {
     store_.setValue(address, state->values[address], WriteOrigin::kHost);
@@ -81,11 +80,10 @@ void PluginInstance::publishParameterEvents(
   const std::vector<ParameterEvent> events = eventQueue_.drainEvents();
   // The host may call back into this instance from `publishEvent`.
   lock.unlock();
-  publishingThreadId_ = std::this_thread::get_id();
   for (const ParameterEvent& event : events) {
+    echoFilter_.expectEcho(event.address, event.value);
     publishEvent(event);
   }
-  publishingThreadId_ = std::thread::id{};
 }
 
 float PluginInstance::getParameter(std::uint64_t address) const {
@@ -94,8 +92,7 @@ float PluginInstance::getParameter(std::uint64_t address) const {
 
 void PluginInstance::setHostParameter(std::uint64_t address, double value) {
   // Storing an echo could undo a write made since its event was queued.
-  const bool isEcho = publishingThreadId_.load() == std::this_thread::get_id();
-  if (address < kParameters.size() && !isEcho) {
+  if (address < kParameters.size() && !echoFilter_.consumeEcho(static_cast<int>(address), value)) {
     store_.setValue(static_cast<int>(address), value, WriteOrigin::kHost);
   }
 }

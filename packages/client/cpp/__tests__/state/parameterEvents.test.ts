@@ -5,7 +5,7 @@ import {
   sendControlValues,
   SIZE_MAPPING
 } from '../midi/mappedInstance';
-import { getAddress } from '../testInstance';
+import { createInstance, getAddress, getBaseValue } from '../testInstance';
 import { createInstanceWithPreset, PRESET } from './testPreset';
 
 const SIZE = getAddress('size');
@@ -100,6 +100,18 @@ describe('the host is told', () => {
     expect(drainEventSummaries(instance)).toEqual(['gestureBegin 0.5']);
   });
 
+  it('the restored value at the end of a gesture that a restore interrupted', () => {
+    instance.beginGesture(SIZE);
+    instance.setParameter(SIZE, 0.25);
+    instance.restoreState({ formatVersion: 1, size: 1 });
+    instance.endGesture(SIZE);
+
+    expect(drainEventSummaries(instance)).toEqual([
+      'gestureBegin 0.5',
+      'gestureEnd 1'
+    ]);
+  });
+
   it('the end of a gesture whose view disappeared', () => {
     instance.beginGesture(SIZE);
     instance.beginGesture(SIZE);
@@ -110,5 +122,39 @@ describe('the host is told', () => {
       'gestureBegin 0.5',
       'gestureEnd 0.5'
     ]);
+  });
+});
+
+describe('a host write of the value that was published last', () => {
+  let instance: PluginInstance;
+
+  beforeEach(() => {
+    instance = createInstance();
+    instance.setParameter(SIZE, 0.25);
+    instance.drainParameterEvents();
+  });
+
+  it('is a late echo, which does not undo a newer value', () => {
+    instance.setParameter(SIZE, 1);
+
+    instance.setHostParameter(SIZE, 0.25);
+
+    expect(drainEventSummaries(instance)).toEqual(['value 1']);
+  });
+
+  it('is applied after the host has written another value', () => {
+    instance.setHostParameter(SIZE, 1);
+
+    instance.setHostParameter(SIZE, 0.25);
+
+    expect(getBaseValue(instance, 'size')).toBe(0.25);
+  });
+
+  it('is applied after a restore', () => {
+    instance.restoreState({ formatVersion: 1, size: 1 });
+
+    instance.setHostParameter(SIZE, 0.25);
+
+    expect(getBaseValue(instance, 'size')).toBe(0.25);
   });
 });

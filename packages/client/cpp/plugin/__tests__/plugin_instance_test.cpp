@@ -23,22 +23,12 @@ struct PluginInstanceTest : testing::Test {
   PluginInstance instance;
 };
 
-TEST_F(PluginInstanceTest, AnEchoDoesNotUndoANewerWrite) {
+TEST_F(PluginInstanceTest, ASynchronousEchoDoesNotUndoANewerWrite) {
   instance.setParameter(kSize, 0.25);
 
   instance.publishParameterEvents([&](const ParameterEvent& event) {
     instance.setParameter(kSize, 0.75);
     instance.setHostParameter(event.address, event.value);
-  });
-
-  EXPECT_EQ(instance.getParameter(kSize), 0.75F);
-}
-
-TEST_F(PluginInstanceTest, AcceptsAHostWriteFromAnotherThreadWhilePublishing) {
-  instance.setParameter(kSize, 0.25);
-
-  instance.publishParameterEvents([&](const ParameterEvent&) {
-    std::thread([&] { instance.setHostParameter(kSize, 0.75); }).join();
   });
 
   EXPECT_EQ(instance.getParameter(kSize), 0.75F);
