@@ -35,9 +35,16 @@ std::vector<ParameterEvent> ParameterEventQueue::drainEvents() {
 }
 
 void ParameterEventQueue::enqueueDirtyValue(int address) {
-  if (store_.consumeDirtyBit(address)) {
-    events_.push_back({ParameterEventType::kValue, address, store_.getValue(address)});
+  if (!store_.consumeDirtyBit(address)) {
+    return;
   }
+  const float value = store_.getValue(address);
+  // The trigger is on for less than one block, but the host must see it on to record it.
+  if (address == getIndex(ParameterAddress::kClearTailTrigger) &&
+      store_.consumeUnpublishedClearTail() && value == 0.0F) {
+    events_.push_back({ParameterEventType::kValue, address, 1.0F});
+  }
+  events_.push_back({ParameterEventType::kValue, address, value});
 }
 
 void ParameterEventQueue::enqueueBoundary(ParameterEventType type, int address) {

@@ -39,11 +39,12 @@ void ParameterStore::setValue(int address, double value, WriteOrigin origin) {
   if (values_[address].exchange(newValue) == newValue) {
     return;
   }
+  if (address == kClearTailAddress && newValue != 0.0F) {
+    isClearTailUnpublished_ = origin == WriteOrigin::kPlugin;
+    isClearTailRequested_ = true;
+  }
   if (origin == WriteOrigin::kPlugin) {
     dirtyBits_[address] = true;
-  }
-  if (address == kClearTailAddress && newValue != 0.0F) {
-    isClearTailRequested_ = true;
   }
   ++writeCount_;
 }

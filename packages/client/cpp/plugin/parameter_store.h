@@ -51,6 +51,10 @@ class ParameterStore {
   /// however briefly. Render thread.
   bool consumeClearTailRequest();
 
+  /// Returns true if a write from `kPlugin` turned `clearTailTrigger` on since the previous call,
+  /// however briefly. Any thread.
+  bool consumeUnpublishedClearTail() { return isClearTailUnpublished_.exchange(false); }
+
  private:
   bool copyConsistentValues(ParameterValues& values, std::uint64_t& writeCount) const;
 
@@ -61,6 +65,7 @@ class ParameterStore {
   /// Starts at 1, so that a reader whose count is 0 copies the initial values.
   std::atomic<std::uint64_t> writeCount_{1};
   std::atomic<bool> isClearTailRequested_{false};
+  std::atomic<bool> isClearTailUnpublished_{false};
 };
 
 }  // namespace braidlight

@@ -1,38 +1,12 @@
-import type { PluginInstance } from '../../../../../dev/addon/PluginInstance';
-import { measureLevelDb, measurePeak } from '../../../test/audio/levels';
 import { applySettings } from '../../../test/audio/render';
+import { createSilence, createWhiteNoise } from '../../../test/audio/signals';
+import { createInstance, renderSignal } from '../testInstance';
 import {
-  createSilence,
-  createWhiteNoise,
-  sliceSignal
-} from '../../../test/audio/signals';
-import {
-  createInstance,
-  FULL_CHAIN_SETTINGS,
-  getAddress,
-  renderSignal
-} from '../testInstance';
-
-/** At -120 dBFS: it keeps the engine out of its idle state, which would hide old audio. */
-const FAINT_NOISE = createWhiteNoise(3, { amplitude: 1e-6 });
-const FAINT_PEAK = 1e-4;
-
-function createRingingInstance() {
-  const instance = createInstance({
-    ...FULL_CHAIN_SETTINGS,
-    decaySec: 60,
-    predelayMs: 250,
-    touchX: 1
-  });
-  renderSignal(instance, createWhiteNoise(3));
-  return instance;
-}
-
-function measureRemainingPeak(instance: PluginInstance, startSec = 0) {
-  return measurePeak(
-    sliceSignal(renderSignal(instance, FAINT_NOISE), startSec)
-  );
-}
+  createRingingInstance,
+  FAINT_NOISE,
+  FAINT_PEAK,
+  measureRemainingPeak
+} from './ringingInstance';
 
 describe('no old audio returns', () => {
   it('after a reset', () => {
@@ -82,53 +56,4 @@ describe('no old audio returns', () => {
       expect(measureRemainingPeak(instance)).toBeLessThan(FAINT_PEAK);
     }
   );
-});
-
-describe('Clear tail', () => {
-  it('fades the tail out rather than cutting it', () => {
-    const instance = createRingingInstance();
-
-    applySettings(instance, { clearTailTrigger: true });
-
-    const output = renderSignal(instance, createSilence(0.01));
-    expect(measureLevelDb(sliceSignal(output, 0.005))).toBeGreaterThan(-50);
-  });
-
-  it('acts on a press that is released before the next render call', () => {
-    const instance = createRingingInstance();
-
-    applySettings(instance, { clearTailTrigger: true });
-    applySettings(instance, { clearTailTrigger: false });
-
-    expect(measureRemainingPeak(instance, 0.05)).toBeLessThan(FAINT_PEAK);
-  });
-
-  it('turns its trigger off and tells the host', () => {
-    const instance = createInstance({ clearTailTrigger: true });
-
-    renderSignal(instance, createSilence(0.05));
-
-    expect(instance.drainParameterEvents()).toEqual([
-      { type: 'value', address: getAddress('clearTailTrigger'), value: 0 }
-    ]);
-  });
-
-  it('works a second time', () => {
-    const instance = createRingingInstance();
-    applySettings(instance, { clearTailTrigger: true });
-    renderSignal(instance, createWhiteNoise(1));
-
-    applySettings(instance, { clearTailTrigger: true });
-
-    expect(measureRemainingPeak(instance, 0.05)).toBeLessThan(FAINT_PEAK);
-  });
-
-  it('leaves the reverb working', () => {
-    const instance = createRingingInstance();
-
-    applySettings(instance, { clearTailTrigger: true });
-    renderSignal(instance, createWhiteNoise(1));
-
-    expect(measureRemainingPeak(instance)).toBeGreaterThan(0.01);
-  });
 });
