@@ -10,6 +10,8 @@ namespace {
 
 /// A MIDI switch controller is off up to value 63 and on from value 64.
 constexpr float kSwitchThreshold = 0.5F;
+/// A pressed control is released below value 32, so that jitter around 64 is not a second press.
+constexpr float kReleaseThreshold = 0.25F;
 /// One step of a 7-bit controller.
 constexpr float kPickupTolerance = 1.0F / kMaxMidiDataByte;
 
@@ -29,9 +31,16 @@ bool MidiBinding::matchesControl(MidiControl control) const {
 }
 
 std::optional<float> MidiBinding::applyControlPosition(float controlPosition, float currentValue) {
-  previousValue_ = computeValue(controlPosition, currentValue);
+  const std::optional<float> value = computeValue(controlPosition, currentValue);
+  trackControlPosition(controlPosition);
+  previousValue_ = value;
+  return value;
+}
+
+void MidiBinding::trackControlPosition(float controlPosition) {
   previousControlPosition_ = controlPosition;
-  return previousValue_;
+  isPressed_ = controlPosition >= (isPressed_ ? kReleaseThreshold : kSwitchThreshold);
+  previousValue_ = std::nullopt;
 }
 
 float MidiBinding::convertControlPositionToValue(float controlPosition) const {
@@ -63,14 +72,18 @@ std::optional<float> MidiBinding::computeValue(float controlPosition, float curr
       !isPickedUp(controlPosition, currentValue)) {
     return std::nullopt;
   }
+  // Clear tail turns itself off, so every further message of a pressed pedal would trigger it.
+  if (parameter_.address == ParameterAddress::kClearTailTrigger &&
+      controlPosition >= kSwitchThreshold && !isPress(controlPosition)) {
+    return std::nullopt;
+  }
   return convertControlPositionToValue(controlPosition);
 }
 
 bool MidiBinding::isPress(float controlPosition) const {
   // Some buttons send their maximum on every press and nothing on release.
   const bool isRepeatedMaximum = controlPosition == 1.0F && previousControlPosition_ == 1.0F;
-  const bool isRisingEdge = controlPosition >= kSwitchThreshold &&
-                            previousControlPosition_.value_or(0.0F) < kSwitchThreshold;
+  const bool isRisingEdge = controlPosition >= kSwitchThreshold && !isPressed_;
   return isRisingEdge || isRepeatedMaximum;
 }
 

@@ -18,6 +18,9 @@ class MidiBinding {
   /// Returns the parameter's new value, or nothing if it stays at `currentValue`.
   std::optional<float> applyControlPosition(float controlPosition, float currentValue);
 
+  /// Updates the history for a message that must not move the parameter.
+  void trackControlPosition(float controlPosition);
+
  private:
   [[nodiscard]] float convertControlPositionToValue(float controlPosition) const;
   [[nodiscard]] float convertValueToControlPosition(float value) const;
@@ -30,6 +33,7 @@ class MidiBinding {
   float minKnobPosition_;
   float maxKnobPosition_;
   std::optional<float> previousControlPosition_;
+  bool isPressed_ = false;
   /// The value that the previous message produced, if it produced one.
   std::optional<float> previousValue_;
 };

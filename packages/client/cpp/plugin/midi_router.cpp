@@ -20,9 +20,10 @@ std::optional<MidiControl> MidiRouter::getLearnedControl() const {
 
 void MidiRouter::routeMessage(const MidiMessage& message) {
   lastCapture_.store({CaptureStatus::kCaptured, message.control}, std::memory_order_relaxed);
-  if (const Capture learnCapture = learnCapture_; learnCapture.status != CaptureStatus::kIdle) {
+  const Capture learnCapture = learnCapture_;
+  const bool isLearnArmed = learnCapture.status != CaptureStatus::kIdle;
+  if (isLearnArmed) {
     captureControl(learnCapture, message);
-    return;
   }
   updateBindings();
   for (int address = 0; address < kParameterCount; ++address) {
@@ -30,8 +31,10 @@ void MidiRouter::routeMessage(const MidiMessage& message) {
     if (!binding || !binding->matchesControl(message.control)) {
       continue;
     }
-    if (const auto value =
-            binding->applyControlPosition(message.position, store_.getValue(address))) {
+    if (isLearnArmed) {
+      binding->trackControlPosition(message.position);
+    } else if (const auto value =
+                   binding->applyControlPosition(message.position, store_.getValue(address))) {
       store_.setValue(address, *value, WriteOrigin::kPlugin);
     }
   }

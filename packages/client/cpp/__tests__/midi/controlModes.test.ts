@@ -1,7 +1,8 @@
 import { serializeMidiMappings, type MidiMapping } from '@braidlight/logic';
 
 import { applySettings } from '../../../test/audio/render';
-import { getBaseValue } from '../testInstance';
+import { createSilence } from '../../../test/audio/signals';
+import { getAddress, getBaseValue, renderSignal } from '../testInstance';
 import {
   createMappedInstance,
   FREEZE_PAD_MAPPING,
@@ -66,6 +67,26 @@ describe('an absolute mapping', () => {
       1, 0, 1, 0
     ]);
   });
+
+  it.each([
+    ['a continuous pedal', [30, 70, 127, 80, 0, 70], [0, 1, 0, 0, 0, 1]],
+    ['a button that sends nothing on release', [127, 127], [1, 1]]
+  ])(
+    'triggers Clear tail once per press of %s',
+    (_, controlValues, expectedValues) => {
+      const instance = createMappedInstance({
+        ...SIZE_MAPPING,
+        paramKey: 'clearTailTrigger'
+      });
+
+      const values = controlValues.flatMap((controlValue) => {
+        renderSignal(instance, createSilence(0.005));
+        return sendControlValues(instance, [controlValue], 'clearTailTrigger');
+      });
+
+      expect(values).toEqual(expectedValues);
+    }
+  );
 });
 
 describe('a toggle mapping', () => {
@@ -105,6 +126,15 @@ describe('a toggle mapping', () => {
         [63, 64, 100, 127, 70]
       )
     ).toEqual([0.5, 0.9, 0.9, 0.9, 0.9]);
+  });
+
+  it('ignores the jitter of a pedal around value 64', () => {
+    expect(
+      sendControlValues(
+        createMappedInstance(BUTTON_MAPPING),
+        [64, 63, 64, 31, 64]
+      )
+    ).toEqual([0.9, 0.9, 0.9, 0.9, 0.4]);
   });
 
   it('turns off a switch that something else turned on', () => {
@@ -163,6 +193,17 @@ describe('a pickup mapping', () => {
     applySettings(instance, { size: 0.9 });
 
     expect(sendControlValues(instance, [11, 127])).toEqual([0.9, 1]);
+  });
+
+  it('is re-armed when its control moves during Learn', () => {
+    const instance = createMappedInstance(MAPPING);
+    sendControlValues(instance, [63, 0]);
+
+    instance.startMidiLearn(getAddress('mix'));
+    sendControlValues(instance, [60, 120]);
+    instance.stopMidiLearn();
+
+    expect(sendControlValues(instance, [121])).toEqual([0]);
   });
 
   it('takes over at its nearer end when the value is outside its range', () => {

@@ -1,4 +1,4 @@
-import { getBaseValue } from '../testInstance';
+import { createInstance, getAddress, getBaseValue } from '../testInstance';
 import {
   createMappedInstance,
   FREEZE_PAD_MAPPING,
@@ -52,16 +52,6 @@ describe('Universal MIDI Packets', () => {
       [0x40b01500, 0x00400000],
       1 / 1024
     ],
-    [
-      'a control change after a four-word packet',
-      [0x50000000, 0, 0, 0, 0x20b0157f],
-      1
-    ],
-    [
-      'a payload word that resembles a control change',
-      [0x30000000, 0x20b0157f],
-      0.5
-    ],
     ['a truncated MIDI 2.0 packet', [0x40b01500], 0.5],
     ['another channel', [0x40b11500, 0xffffffff], 0.5]
   ])('with %s give the expected Size', (_, words, expectedSize) => {
@@ -70,6 +60,31 @@ describe('Universal MIDI Packets', () => {
     instance.receiveMidiPackets(words);
 
     expect(getBaseValue(instance, 'size')).toBe(expectedSize);
+  });
+
+  describe.each([
+    [1, [0x0, 0x1, 0x2, 0x6, 0x7]],
+    [2, [0x3, 0x4, 0x8, 0x9, 0xa]],
+    [3, [0xb, 0xc]],
+    [4, [0x5, 0xd, 0xe, 0xf]]
+  ])('of %d words', (wordCount, messageTypes) => {
+    it.each(messageTypes)(
+      'are skipped whole for message type %d',
+      (messageType) => {
+        const instance = createInstance();
+        instance.startMidiLearn(getAddress('size'));
+        // Each payload word would read as CC 22. CC 21 follows the packet.
+        const payloadWords = new Array<number>(wordCount - 1).fill(0x20b0167f);
+
+        instance.receiveMidiPackets([
+          messageType * 2 ** 28,
+          ...payloadWords,
+          0x20b0157f
+        ]);
+
+        expect(instance.getSnapshot()!.learnedMidiControl?.number).toBe(21);
+      }
+    );
   });
 
   it.each([
