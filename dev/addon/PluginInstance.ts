@@ -10,6 +10,8 @@ export interface Transport {
   timeSignatureNumerator?: number;
   /** Defaults to 4. */
   timeSignatureDenominator?: number;
+  /** The beat position at which the current bar started. Without it, bars count from beat 0. */
+  downbeatPosition?: number;
 }
 
 /** What a host saves with its session. docs/host-and-midi.md lists the keys. */

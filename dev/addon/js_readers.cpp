@@ -18,6 +18,13 @@ Napi::Value parseJson(Napi::Value text) {
   }
 }
 
+/// Leaves `number` alone if `value` is undefined.
+void readOptionalNumber(Napi::Value value, double& number) {
+  if (!value.IsUndefined()) {
+    number = readNumber(value);
+  }
+}
+
 float* readChannel(const Napi::Array& channels, std::uint32_t index, std::size_t frameCount) {
   auto channel = channels.Get(index).As<Napi::Float32Array>();
   if (channel.TypedArrayType() != napi_float32_array || channel.ElementLength() != frameCount) {
@@ -82,13 +89,9 @@ Transport readTransport(Napi::Value value) {
   transport.tempoBpm = readNumber(object.Get("tempoBpm"));
   transport.beatPosition = readNumber(object.Get("beatPosition"));
   transport.isPlaying = object.Get("isPlaying").As<Napi::Boolean>();
-  if (const Napi::Value numerator = object.Get("timeSignatureNumerator"); numerator.IsNumber()) {
-    transport.timeSignatureNumerator = readNumber(numerator);
-  }
-  if (const Napi::Value denominator = object.Get("timeSignatureDenominator");
-      denominator.IsNumber()) {
-    transport.timeSignatureDenominator = readNumber(denominator);
-  }
+  readOptionalNumber(object.Get("timeSignatureNumerator"), transport.timeSignatureNumerator);
+  readOptionalNumber(object.Get("timeSignatureDenominator"), transport.timeSignatureDenominator);
+  readOptionalNumber(object.Get("downbeatPosition"), transport.downbeatPosition);
   return transport;
 }
 

@@ -2,7 +2,6 @@
 
 #include <napi.h>
 
-#include <optional>
 #include <vector>
 
 #include "plugin/plugin_instance.h"

@@ -14,6 +14,8 @@ struct Transport {
   /// In quarter notes.
   double beatPosition = 0.0;
   bool isPlaying = false;
+  /// The beat position at which the current bar started.
+  double downbeatPosition = 0.0;
 };
 
 /// Extends the host's transport to every frame, with 120 BPM and 4/4 in place of missing or
@@ -36,12 +38,15 @@ class MusicalClock {
   [[nodiscard]] double getBeatsPerSec() const;
   [[nodiscard]] double getBeatsPerBar() const;
 
-  /// Returns nothing unless the host's transport is playing.
+  /// Returns the host's beat position, shifted so that each bar starts at a multiple of
+  /// `getBeatsPerBar()`. Returns nothing unless the host's transport is playing.
   [[nodiscard]] std::optional<double> getBeatPosition() const;
 
  private:
   /// Far above any musical tempo. It excludes infinity and uninitialized values.
   static constexpr double kMaxTempoBpm = 10000.0;
+
+  [[nodiscard]] double computeBarOffsetBeats() const;
 
   double frameDurationSec_;
   Transport transport_;

@@ -12,6 +12,17 @@ const SAMPLE_RATE = 12_800;
 const BLOCK_FRAME_COUNT = 64;
 const BLOCK_DURATION_SEC = BLOCK_FRAME_COUNT / SAMPLE_RATE;
 
+export const PLAYING: Transport = {
+  tempoBpm: 120,
+  beatPosition: 0,
+  isPlaying: true
+};
+export const QUARTER_NOTE_SYNC = {
+  orbit1Enabled: true,
+  orbit1Mode: 'sync',
+  orbit1SyncDivision: '1/4'
+};
+
 /** Returns an instance for `recordOrbits`, with Orbit 1 on. */
 export function createOrbitInstance(settings: Settings) {
   return createInstance({ orbit1Enabled: true, ...settings }, SAMPLE_RATE);

@@ -37,7 +37,8 @@ class RandomInput {
       instance.receiveMidiPackets(std::array{generateMidiWord(), generateMidiWord()});
     } else if (percentile < 96) {
       instance.setTransport({generateNumber(20, 999), generateNumber(1, 13), generateNumber(1, 16),
-                             generateNumber(-8, 1000), generateIndex(2) == 0});
+                             generateNumber(-8, 1000), generateIndex(2) == 0,
+                             generateNumber(-8, 1000)});
     } else if (percentile < 99) {
       instance.setBypassed(generateIndex(8) == 0);
     } else {
