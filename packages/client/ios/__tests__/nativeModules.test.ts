@@ -9,6 +9,7 @@ import {
   EXTENSION_TARGET,
   IOS_DIRECTORY,
   listFilePaths,
+  listMatches,
   readTargetSources,
   readText
 } from './xcodeProject';
@@ -108,4 +109,27 @@ it('reads the MIDI mappings from the MMKV instance that JavaScript writes', () =
   expect(readText('BraidlightAudioUnit/BRLMidiMappingLoader.mm')).toContain(
     `kStorageId = "${storageId!}"`
   );
+});
+
+it('opens MMKV in multi-process mode, because the app and each host write to it', () => {
+  expect(readText('../src/services/keyValueStorage.ts')).toContain(
+    "mode: 'multi-process'"
+  );
+  expect(readText('BraidlightAudioUnit/BRLMidiMappingLoader.mm')).toContain(
+    'mode = mmkv::MMKV_MULTI_PROCESS'
+  );
+});
+
+it('passes the root props that the plugin entry reads', () => {
+  const [entryProps] = listMatches(
+    readText('../index.plugin.js'),
+    /function PluginEntry\(\{ (.+) \}\)/g
+  );
+
+  expect(
+    listMatches(
+      readText('BraidlightAudioUnit/BRLAudioUnitViewController.mm'),
+      /@"(\w+)" :/g
+    )
+  ).toEqual(entryProps!.split(', '));
 });

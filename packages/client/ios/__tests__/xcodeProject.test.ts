@@ -11,6 +11,7 @@ import {
   getTarget,
   IOS_DIRECTORY,
   listFilePaths,
+  listMatches,
   listPhaseFilePaths,
   readTargetSources,
   readText,
@@ -23,10 +24,6 @@ function findMissingPaths(filePaths: string[]) {
   return filePaths.filter(
     (filePath) => !existsSync(path.join(IOS_DIRECTORY, filePath))
   );
-}
-
-function listMatches(text: string, pattern: RegExp) {
-  return [...text.matchAll(pattern)].map(([, match]) => match!);
 }
 
 it('references only files that exist', () => {
@@ -81,6 +78,14 @@ describe.each(TARGET_NAMES)('the %s target', (targetName) => {
     );
 
     expect(findMissingPaths(includedPaths)).toEqual([]);
+  });
+
+  it('has the same target settings in Debug and Release', () => {
+    const [debugSettings, releaseSettings] = getObject(
+      getTarget(targetName).buildConfigurationList
+    ).buildConfigurations.map((id) => getObject(id).buildSettings);
+
+    expect(debugSettings).toEqual(releaseSettings);
   });
 
   it('runs on iPhone and iPad', () => {

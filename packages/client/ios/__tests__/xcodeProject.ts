@@ -46,6 +46,10 @@ export function listFilePaths(directories: string[], fileNamePattern: RegExp) {
     .sort();
 }
 
+export function listMatches(text: string, pattern: RegExp) {
+  return [...text.matchAll(pattern)].map(([, match]) => match!);
+}
+
 const { objects, rootObject } = parseProject(
   readText('Braidlight.xcodeproj/project.pbxproj')
 ) as unknown as { objects: Record<string, ProjectObject>; rootObject: string };
