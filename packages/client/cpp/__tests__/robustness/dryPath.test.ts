@@ -60,6 +60,22 @@ describe('the dry path', () => {
     expect(areBitIdentical(dryTail!, wetTail!)).toBe(true);
   });
 
+  it('passes during Freeze, which takes in none of it', () => {
+    const [output, frozenTail] = [NOISE, createSilence(0.5)].map((signal) => {
+      const instance = createInstance({ ...FULL_CHAIN_SETTINGS, mix: 0.5 });
+      renderSignal(instance, NOISE);
+      applySettings(instance, { freezeEnabled: true });
+      renderSignal(instance, FADE);
+      return renderSignal(instance, signal).left;
+    });
+
+    const errors = NOISE.left.map((sample, index) =>
+      Math.abs(output![index]! - frozenTail![index]! - Math.SQRT1_2 * sample)
+    );
+
+    expect(Math.max(...errors)).toBeLessThan(1e-4);
+  });
+
   it('reverberates again after bypass ends', () => {
     const instance = createInstance({ mix: 1 });
     instance.setBypassed(true);

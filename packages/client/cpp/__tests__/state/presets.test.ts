@@ -35,6 +35,14 @@ describe('factory presets', () => {
     expect(loadedPresets).toEqual(LOADED_FACTORY_PRESETS);
   });
 
+  it("leave a locked Mix alone when the host's menu loads them", () => {
+    const instance = createInstance({ mix: 1, mixLockEnabled: true });
+
+    instance.loadFactoryPreset(1);
+
+    expect(getBaseValue(instance, 'mix')).toBe(1);
+  });
+
   it.each([-1, 17])('do not include index %d', (index) => {
     const instance = createInstanceWithPreset();
 

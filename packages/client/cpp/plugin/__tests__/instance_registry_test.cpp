@@ -2,6 +2,8 @@
 
 #include <gtest/gtest.h>
 
+#include "plugin/__tests__/test_addresses.h"
+
 namespace braidlight {
 namespace {
 
@@ -39,7 +41,7 @@ TEST_F(InstanceRegistryTest, SetsMappingsPastADestroyedInstance) {
   registry.setMidiMappings({MidiMapping{.control = {false, kOmniChannel, 21}}});
 
   laterInstance->receiveMidiBytes(std::array<std::uint8_t, 3>{0xB0, 21, 127});
-  EXPECT_EQ(laterInstance->getParameter(0), 1.0F);
+  EXPECT_EQ(laterInstance->getParameter(kMixAddress), 1.0F);
 }
 
 }  // namespace

@@ -7,12 +7,11 @@
 #include <cfenv>
 #include <limits>
 
+#include "plugin/__tests__/test_addresses.h"
 #include "plugin/__tests__/test_audio.h"
 
 namespace braidlight {
 namespace {
-
-constexpr int kSize = getIndex(ParameterAddress::kSize);
 
 struct PluginInstanceTest : testing::Test {
   void renderNoise() {
@@ -24,20 +23,20 @@ struct PluginInstanceTest : testing::Test {
 };
 
 TEST_F(PluginInstanceTest, ASynchronousEchoDoesNotUndoANewerWrite) {
-  instance.setParameter(kSize, 0.25);
+  instance.setParameter(kSizeAddress, 0.25);
 
   instance.publishParameterEvents([&](const ParameterEvent& event) {
-    instance.setParameter(kSize, 0.75);
+    instance.setParameter(kSizeAddress, 0.75);
     instance.setHostParameter(event.address, event.value);
   });
 
-  EXPECT_EQ(instance.getParameter(kSize), 0.75F);
+  EXPECT_EQ(instance.getParameter(kSizeAddress), 0.75F);
 }
 
 TEST_F(PluginInstanceTest, IgnoresAHostAddressWhoseLowBitsAreValid) {
-  instance.setHostParameter((std::uint64_t{1} << 32U) + kSize, 1.0);
+  instance.setHostParameter((std::uint64_t{1} << 32U) + kSizeAddress, 1.0);
 
-  EXPECT_NE(instance.getParameter(kSize), 1.0F);
+  EXPECT_NE(instance.getParameter(kSizeAddress), 1.0F);
 }
 
 TEST_F(PluginInstanceTest, ReadsZeroAtAnInvalidAddress) {

@@ -4,6 +4,7 @@
 
 #include <limits>
 
+#include "plugin/__tests__/test_addresses.h"
 #include "plugin/__tests__/test_audio.h"
 
 namespace braidlight {
@@ -37,7 +38,6 @@ TEST(EventTime, ANonFiniteRenderTimeGivesTheFirstFrame) {
 
 struct RenderCycleTest : testing::Test {
   static constexpr int kFrameCount = 1024;
-  static constexpr int kMix = getIndex(ParameterAddress::kMix);
 
   void SetUp() override {
     ASSERT_TRUE(instance.allocate(kTestSampleRate));
@@ -52,12 +52,12 @@ struct RenderCycleTest : testing::Test {
 
 TEST_F(RenderCycleTest, AppliesAnEventAtItsFrame) {
   referenceInstance.render(expectedAudio.getBuffers().getSlice(0, 300));
-  referenceInstance.setHostParameter(kMix, 1.0);
+  referenceInstance.setHostParameter(kMixAddress, 1.0);
   referenceInstance.render(expectedAudio.getBuffers().getSlice(300, kFrameCount));
 
   RenderCycle cycle(instance, audio.getBuffers(), 5000.0, {});
   cycle.renderUntilEvent(5300);
-  instance.setHostParameter(kMix, 1.0);
+  instance.setHostParameter(kMixAddress, 1.0);
   cycle.renderRemainingFrames();
 
   EXPECT_TRUE(audio == expectedAudio);

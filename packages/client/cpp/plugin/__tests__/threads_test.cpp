@@ -2,11 +2,14 @@
 
 #include <array>
 #include <atomic>
+#include <memory>
 #include <thread>
 #include <vector>
 
 #include "plugin/__tests__/random_input.h"
+#include "plugin/__tests__/test_addresses.h"
 #include "plugin/__tests__/test_audio.h"
+#include "plugin/instance_registry.h"
 #include "plugin/triple_buffer.h"
 
 namespace braidlight {
@@ -88,6 +91,57 @@ TEST(Threads, TheRenderThreadNeverCopiesPartOfATransaction) {
 
   writer.join();
   EXPECT_EQ(values[kFirstAddress], values[kSecondAddress]);
+}
+
+TEST(Threads, TheHostIsToldTheLastOfManyMidiValues) {
+  constexpr int kLastCount = 50000;
+  PluginInstance instance;
+  instance.setMidiMappings({MidiMapping{.control = {false, kOmniChannel, 21}}});
+  std::atomic<bool> isRendering = true;
+  std::thread renderThread([&] {
+    for (int count = 1; count <= kLastCount; ++count) {
+      const auto controlValue = static_cast<std::uint8_t>(count < kLastCount ? count % 127 : 127);
+      instance.receiveMidiBytes(std::array<std::uint8_t, 3>{0xB0, 21, controlValue});
+    }
+    isRendering = false;
+  });
+  float hostValue = 0.0F;
+  const auto recordAndEcho = [&](const ParameterEvent& event) {
+    hostValue = event.value;
+    instance.setHostParameter(event.address, event.value);
+  };
+
+  while (isRendering) {
+    instance.publishParameterEvents(recordAndEcho);
+  }
+  instance.publishParameterEvents(recordAndEcho);
+
+  renderThread.join();
+  EXPECT_EQ(hostValue, 1.0F);
+}
+
+TEST(Threads, AnInstanceIsDestroyedWhileAViewUsesItThroughTheRegistry) {
+  constexpr int kInstanceCount = 500;
+  InstanceRegistry registry;
+  std::atomic<int> instanceId = 0;
+  std::thread hostThread([&] {
+    while (instanceId < kInstanceCount) {
+      const auto instance = std::make_shared<PluginInstance>();
+      instanceId = registry.registerInstance(instance);
+      std::this_thread::yield();
+    }
+  });
+
+  while (instanceId < kInstanceCount) {
+    registry.setMidiMappings({});
+    if (const auto instance = registry.findInstance(instanceId)) {
+      instance->setParameter(kSizeAddress, 1.0);
+    }
+    std::this_thread::yield();
+  }
+
+  hostThread.join();
+  EXPECT_EQ(registry.findInstance(instanceId), nullptr);
 }
 
 TEST(Threads, ATripleBufferDeliversWholeValuesUpToTheLast) {
