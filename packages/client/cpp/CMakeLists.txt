@@ -56,4 +56,7 @@ endif()
 
 if(BRAIDLIGHT_BUILD_BRIDGE)
   add_subdirectory(bridge)
+  # scripts/native/lint.sh cannot check these sources, since it has neither codegen's output nor folly.
+  set_property(TARGET braidlight_bridge PROPERTY CXX_CLANG_TIDY
+               clang-tidy-19 --quiet --extra-arg=-fno-caret-diagnostics)
 endif()
