@@ -15,6 +15,14 @@ export async function advanceFrames(frameCount = PROPAGATION_FRAME_COUNT) {
   await advanceTime(frameCount * FRAME_MS);
 }
 
+export function setFrameDuration(durationMs: number) {
+  jest
+    .spyOn(globalThis, 'requestAnimationFrame')
+    .mockImplementation((callback) =>
+      Number(setTimeout(() => callback(performance.now()), durationMs))
+    );
+}
+
 /** Runs the calling file's tests on fake timers, with an animation frame every `FRAME_MS`. */
 export function installFakeFrames() {
   // Worklets queues its setup on a real timer, and runs no later job until that one has run.
@@ -23,11 +31,7 @@ export function installFakeFrames() {
   beforeEach(() => {
     jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
     // React Native's preset requests frames with no delay, which is 1000 frames per fake second.
-    jest
-      .spyOn(globalThis, 'requestAnimationFrame')
-      .mockImplementation((callback) =>
-        Number(setTimeout(() => callback(performance.now()), FRAME_MS))
-      );
+    setFrameDuration(FRAME_MS);
   });
 
   afterEach(async () => {

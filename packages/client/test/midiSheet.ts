@@ -5,7 +5,8 @@ import { advanceFrames } from './frames';
 import {
   createUntitledInstance,
   openSheet,
-  renderPlugin
+  renderPlugin,
+  SMALLEST_SIZE
 } from './renderPlugin';
 import { writeMidiMappings } from '../src/data/midiMappingStorage';
 
@@ -30,7 +31,11 @@ export async function renderMidiSheet(storedMappings: MidiMapping[] = []) {
   const instance = createUntitledInstance();
   const storage = services.keyValueStorage;
   writeMidiMappings(storage, storedMappings);
-  const { setVisibility } = await renderPlugin({ instance, services });
+  const { setVisibility } = await renderPlugin({
+    instance,
+    services,
+    size: SMALLEST_SIZE
+  });
   await openSheet('MIDI');
 
   async function sendMidi(bytes: number[]) {

@@ -4,6 +4,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createPluginInstance } from '../../../dev/addon/createPluginInstance';
 import type { PluginInstance } from '../../../dev/addon/PluginInstance';
 import { PluginRoot } from '../src/app/PluginRoot';
+import type { ParameterValues } from '../src/audio/SoundEditor';
 import { createFakeServices } from './fakeServices';
 import { advanceFrames, advanceTime } from './frames';
 
@@ -11,11 +12,13 @@ import { advanceFrames, advanceTime } from './frames';
 export const SHEET_SLIDE_MS = 300;
 
 const PHONE_SIZE = { width: 390, height: 600 };
+/** Has four knobs on a page, so it is also the quickest to render. */
+export const SMALLEST_SIZE = { width: 320, height: 240 };
 
-/** Every parameter is at its default, whatever the first factory preset holds. */
-export function createUntitledInstance() {
+/** Every parameter but `values` is at its default, whatever the first factory preset holds. */
+export function createUntitledInstance(values: ParameterValues = {}) {
   const instance = createPluginInstance();
-  instance.restoreState({ formatVersion: 1 });
+  instance.restoreState({ formatVersion: 1, ...values });
   return instance;
 }
 
@@ -90,7 +93,7 @@ export async function openSheet(name: 'Presets' | 'Orbits' | 'MIDI' | 'Tone') {
   fireEvent.press(
     name === 'Presets'
       ? screen.getByTestId('preset-name')
-      : screen.getByRole('button', { name })
+      : screen.getByLabelText(name)
   );
   await advanceTime(SHEET_SLIDE_MS);
 }

@@ -67,7 +67,12 @@ export function OrbitDot({
         />
       )}
       {hasTrail && (
-        <OrbitTrail key={sideLength} center={center} radius={0.8 * radius} />
+        <OrbitTrail
+          key={sideLength}
+          center={center}
+          width={2 * radius}
+          maxLength={0.8 * sideLength}
+        />
       )}
       <Circle c={center} r={radius + 1.25} color={PANEL_COLORS.fieldSurface} />
       <Circle c={center} r={radius} color={ORBIT_COLORS[orbitIndex]} />

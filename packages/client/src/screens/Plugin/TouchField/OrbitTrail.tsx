@@ -1,4 +1,4 @@
-import { Path, Skia } from '@shopify/react-native-skia';
+import { Group, Path, Skia } from '@shopify/react-native-skia';
 import { useCallback, type ReactElement } from 'react';
 import {
   useDerivedValue,
@@ -7,44 +7,48 @@ import {
 } from 'react-native-reanimated';
 
 import type { Point } from './fieldGeometry';
+import { prependTrailPoint, TRAIL_SAMPLE_RATE_HZ } from './trailPoints';
 import { useThrottledFrames } from './useThrottledFrames';
 
-/** Together these limit a trail to 24 samples. */
-const SAMPLE_RATE_HZ = 30;
-const TRAIL_DURATION_SEC = 0.8;
-
-interface TrailSample extends Point {
-  ageSec: number;
-}
+/** The fraction of the trail that each stroke covers. A shorter stroke is wider, so together they taper. */
+const STROKE_ENDS = [0.15, 0.3, 0.45, 0.6, 0.8, 1];
 
 interface OrbitTrailProps {
   center: DerivedValue<Point>;
-  radius: number;
+  /** At the dot. */
+  width: number;
+  maxLength: number;
 }
 
-/** The recent positions of an Orbit's dot, as circles that shrink with age, in the color of its group. */
-export function OrbitTrail({ center, radius }: OrbitTrailProps): ReactElement {
-  const samples = useSharedValue<TrailSample[]>([]);
-  const recordSample = useCallback(
-    (elapsedSec: number) => {
-      'worklet';
-      const olderSamples = samples
-        .get()
-        .map(({ x, y, ageSec }) => ({ x, y, ageSec: ageSec + elapsedSec }))
-        .filter(({ ageSec }) => ageSec < TRAIL_DURATION_SEC);
-      const { x, y } = center.get();
-      samples.set(olderSamples.concat({ x, y, ageSec: 0 }));
-    },
-    [center, samples]
-  );
-  useThrottledFrames(SAMPLE_RATE_HZ, recordSample);
+/** The recent path of an Orbit's dot, in the color of its group. */
+export function OrbitTrail({
+  center,
+  width,
+  maxLength
+}: OrbitTrailProps): ReactElement {
+  const points = useSharedValue<Point[]>([]);
+  const recordPoint = useCallback(() => {
+    'worklet';
+    points.set(prependTrailPoint(points.get(), center.get(), maxLength));
+  }, [center, maxLength, points]);
+  useThrottledFrames(TRAIL_SAMPLE_RATE_HZ, recordPoint);
 
-  const path = useDerivedValue(() => {
-    const builder = Skia.PathBuilder.Make();
-    samples.get().forEach(({ x, y, ageSec }) => {
-      builder.addCircle(x, y, radius * (1 - ageSec / TRAIL_DURATION_SEC));
-    });
-    return builder.detach();
-  });
-  return <Path path={path} opacity={0.6} />;
+  // The dot can move after a frame's sample, so the path starts at `center`.
+  const path = useDerivedValue(() =>
+    Skia.PathBuilder.Make()
+      .addPoly([center.get()].concat(points.get()), false)
+      .detach()
+  );
+  return (
+    <Group style='stroke' strokeCap='round' strokeJoin='round' opacity={0.2}>
+      {STROKE_ENDS.map((end) => (
+        <Path
+          key={end}
+          path={path}
+          end={end}
+          strokeWidth={width * (1 - 0.8 * end)}
+        />
+      ))}
+    </Group>
+  );
 }

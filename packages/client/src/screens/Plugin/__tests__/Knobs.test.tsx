@@ -8,13 +8,13 @@ import {
   getReadout,
   layOutPlugin,
   pressButton,
-  renderPlugin
+  renderPlugin,
+  SMALLEST_SIZE
 } from '../../../../test/renderPlugin';
 import type { ParameterValues } from '../../../audio/SoundEditor';
 import { findDot } from './canvasQueries';
 import { createPlayingInstance, playFrames } from './hostPlayback';
 
-const SMALLEST_SIZE = { width: 320, height: 240 };
 const ORBIT_1_COLOR = '#ffb86b';
 const PADLOCK_GLYPH = '\ue10b';
 const ORBIT_ON_MIX = {

@@ -56,7 +56,6 @@ export function findDot(testId: CanvasTestId, color: string) {
 }
 
 /** Trails are the field's only paths. */
-export function countTrails() {
-  return readDrawings('field-canvas').filter(({ type }) => type === 'skPath')
-    .length;
+export function hasTrail() {
+  return readDrawings('field-canvas').some(({ type }) => type === 'skPath');
 }

@@ -1,6 +1,6 @@
-import { createPluginInstance } from '../../../../../../dev/addon/createPluginInstance';
 import type { PluginInstance } from '../../../../../../dev/addon/PluginInstance';
 import { advanceFrames, FRAME_MS } from '../../../../test/frames';
+import { createUntitledInstance } from '../../../../test/renderPlugin';
 import type { ParameterValues } from '../../../audio/SoundEditor';
 
 const SAMPLE_RATE = 48_000;
@@ -8,8 +8,7 @@ const STOPPED_TRANSPORT = { tempoBpm: 120, beatPosition: 0, isPlaying: false };
 
 /** Returns an instance that can render, with the parameter defaults and then `values`. */
 export function createPlayingInstance(values: ParameterValues = {}) {
-  const instance = createPluginInstance();
-  instance.restoreState({ formatVersion: 1, ...values });
+  const instance = createUntitledInstance(values);
   instance.allocate(SAMPLE_RATE);
   return instance;
 }

@@ -12,15 +12,16 @@ import {
   automateParameter,
   getParameter,
   pressButton,
-  renderPlugin
+  renderPlugin,
+  SMALLEST_SIZE
 } from '../../../../test/renderPlugin';
 import type { PluginInstance } from '../../../../../../dev/addon/PluginInstance';
 import type { ParameterValues } from '../../../audio/SoundEditor';
 import { writeSettings } from '../../../data/settingsStorage';
 import {
-  countTrails,
   findDot,
   getBraidUniforms,
+  hasTrail,
   watchRedraws
 } from './canvasQueries';
 import { createPlayingInstance, playFrames } from './hostPlayback';
@@ -38,7 +39,10 @@ const VISUAL_MODE_LABELS = ['Expressive', 'Calm', 'Still'];
 installFakeFrames();
 
 async function renderInMode(modeLabel: string, values: ParameterValues = {}) {
-  const view = await renderPlugin({ instance: createPlayingInstance(values) });
+  const view = await renderPlugin({
+    instance: createPlayingInstance(values),
+    size: SMALLEST_SIZE
+  });
   for (const label of VISUAL_MODE_LABELS.slice(
     0,
     VISUAL_MODE_LABELS.indexOf(modeLabel)
@@ -100,13 +104,13 @@ describe("an Orbit's dot", () => {
   });
 
   it.each([
-    ['Expressive', 1],
-    ['Calm', 0],
-    ['Still', 0]
-  ])('in %s has a trail count of %i', async (modeLabel, trailCount) => {
+    ['Expressive', true],
+    ['Calm', false],
+    ['Still', false]
+  ])('in %s has a trail: %s', async (modeLabel, isTrailExpected) => {
     await renderInMode(modeLabel, QUARTER_NOTE_ORBIT);
 
-    expect(countTrails()).toBe(trailCount);
+    expect(hasTrail()).toBe(isTrailExpected);
   });
 });
 
