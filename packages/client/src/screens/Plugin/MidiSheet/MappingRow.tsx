@@ -86,7 +86,10 @@ export const MappingRow = memo(function MappingRow({
     }
     return (
       <>
-        <MappingSummary name={name} />
+        <MappingSummary
+          name={name}
+          status={hasTimedOut ? t('midiSheet.timedOut') : undefined}
+        />
         {renderButton('learn', () => actions.startLearn(paramKey))}
       </>
     );
@@ -101,7 +104,7 @@ export const MappingRow = memo(function MappingRow({
         ]}>
         {renderContent()}
       </View>
-      {hasTimedOut && <RowHint>{t('midiSheet.timedOut')}</RowHint>}
+      {hasTimedOut && <RowHint>{t('midiSheet.timeoutAdvice')}</RowHint>}
       {mapping && isExpanded && (
         <MappingDetails
           mapping={mapping}

@@ -82,7 +82,7 @@ describe('Learn', () => {
 
     await advanceTime(10_000);
 
-    expect(screen.getByText(/^No control arrived/)).toBeOnTheScreen();
+    expect(screen.getByText('No control arrived')).toBeOnTheScreen();
   });
 
   it.each([
