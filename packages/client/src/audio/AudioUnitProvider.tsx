@@ -25,14 +25,22 @@ function createConnection(audioUnit: AudioUnit): AudioUnitConnection | null {
   };
 }
 
-/** Refreshes `store` now and on every frame. Returns the function that stops. */
+/** Between the frame times at 120 Hz and at 60 Hz, so a 120 Hz display does not double the redraws. */
+const MIN_POLL_INTERVAL_MS = 12;
+
+/** Refreshes `store` now and on animation frames. Returns the function that stops. */
 function startPolling(store: AudioUnitStore): () => void {
   let frameRequestId: number;
-  function pollSnapshot(): void {
+  let lastPollTimeMs = -Infinity;
+  function pollSnapshot(timeMs: number): void {
     frameRequestId = requestAnimationFrame(pollSnapshot);
-    store.refreshState();
+    if (timeMs - lastPollTimeMs >= MIN_POLL_INTERVAL_MS) {
+      lastPollTimeMs = timeMs;
+      store.refreshState();
+    }
   }
-  pollSnapshot();
+  store.refreshState();
+  frameRequestId = requestAnimationFrame(pollSnapshot);
   return () => cancelAnimationFrame(frameRequestId);
 }
 

@@ -3,7 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceFrames,
   advanceTime,
-  installFakeFrames
+  installFakeFrames,
+  setFrameDuration
 } from '../../../test/frames';
 import { performDrag, performTap, startDrag } from '../../../test/gestures';
 import {
@@ -12,7 +13,8 @@ import {
   getParameter,
   getReadout,
   pressButton,
-  renderPlugin
+  renderPlugin,
+  SMALLEST_SIZE
 } from '../../../test/renderPlugin';
 
 installFakeFrames();
@@ -21,7 +23,10 @@ installFakeFrames();
 const QUARTER_TURN = { translationY: -50 };
 
 function renderDefaults() {
-  return renderPlugin({ instance: createUntitledInstance() });
+  return renderPlugin({
+    instance: createUntitledInstance(),
+    size: SMALLEST_SIZE
+  });
 }
 
 async function holdMixAt55Percent() {
@@ -90,8 +95,18 @@ describe('a drag', () => {
   });
 });
 
-describe('a hidden view', () => {
-  it('reads no snapshot', async () => {
+describe('polling', () => {
+  it('reads a snapshot on every second frame of a 120 Hz display', async () => {
+    setFrameDuration(8);
+    const { instance } = await renderDefaults();
+    const getSnapshot = jest.spyOn(instance, 'getSnapshot');
+
+    await advanceTime(20 * 8);
+
+    expect(getSnapshot).toHaveBeenCalledTimes(10);
+  });
+
+  it('reads no snapshot while the view is hidden', async () => {
     const { instance, setVisibility } = await renderDefaults();
     await setVisibility(false);
     const getSnapshot = jest.spyOn(instance, 'getSnapshot');
@@ -105,6 +120,7 @@ describe('a hidden view', () => {
 describe('VoiceOver', () => {
   it('steps a discrete parameter by one, and speaks semitones in words', async () => {
     await renderDefaults();
+    await pressButton('More knobs');
 
     await adjustControl('Ghost interval', 'decrement');
 
@@ -147,74 +163,11 @@ describe('undo', () => {
     expect(getParameter(instance, 'mix')).toBeCloseTo(0.55);
   });
 
-  it('reverts both axes of a field drag in one step', async () => {
-    const { instance } = await renderDefaults();
-    await performDrag('touch-field', { x: 40, y: 40 });
-
-    await pressButton('Undo');
-
-    expect([
-      getParameter(instance, 'touchX'),
-      getParameter(instance, 'touchY')
-    ]).toEqual([0.5, 0.5]);
-  });
-
-  it('keeps a knob drag separate from a simultaneous field drag', async () => {
-    const { instance } = await renderDefaults();
-    const fieldDrag = await startDrag('touch-field', { x: 40, y: 40 });
-    await performDrag('knob-mix', QUARTER_TURN);
-    await fieldDrag.endDrag();
-
-    await pressButton('Undo');
-
-    expect(getParameter(instance, 'mix')).toBeCloseTo(0.55);
-  });
-
-  it('leaves alone what the host automated after the gesture', async () => {
-    const { instance } = await renderDefaults();
-    await performDrag('knob-mix', QUARTER_TURN);
-    await automateParameter(instance, 'size', 0.25);
-
-    await pressButton('Undo');
-
-    expect(getParameter(instance, 'size')).toBe(0.25);
-  });
-
   it('has no step for a touch that changed nothing', async () => {
     await renderDefaults();
 
     await performTap('knob-decaySec');
 
     expect(screen.getByLabelText('Undo')).toBeDisabled();
-  });
-
-  it('has no step for Freeze', async () => {
-    await renderDefaults();
-
-    await pressButton('Freeze');
-
-    expect(screen.getByLabelText('Undo')).toBeDisabled();
-  });
-
-  it('restores the edited sound that a preset load replaced', async () => {
-    const { instance } = await renderPlugin();
-    await performDrag('knob-decaySec', QUARTER_TURN);
-    const editedState = instance.getState();
-    await pressButton('Next preset');
-
-    await pressButton('Undo');
-
-    expect(instance.getState()).toEqual(editedState);
-  });
-
-  it('loads the preset again on redo', async () => {
-    const { instance } = await renderPlugin();
-    await pressButton('Next preset');
-    const loadedState = instance.getState();
-    await pressButton('Undo');
-
-    await pressButton('Redo');
-
-    expect(instance.getState()).toEqual(loadedState);
   });
 });

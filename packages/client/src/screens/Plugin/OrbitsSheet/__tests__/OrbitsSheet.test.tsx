@@ -9,13 +9,17 @@ import {
   getReadout,
   openSheet,
   pressButton,
-  renderPlugin
+  renderPlugin,
+  SMALLEST_SIZE
 } from '../../../../../test/renderPlugin';
 
 installFakeFrames();
 
 async function renderOrbitsSheet() {
-  const view = await renderPlugin({ instance: createUntitledInstance() });
+  const view = await renderPlugin({
+    instance: createUntitledInstance(),
+    size: SMALLEST_SIZE
+  });
   await openSheet('Orbits');
   return view;
 }
