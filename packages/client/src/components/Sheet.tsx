@@ -16,14 +16,12 @@ import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useAnnouncement } from './useAnnouncement';
-import { useSheetMotion } from './useSheetMotion';
+import { useSheetMotion, type SheetPresentation } from './useSheetMotion';
 
 /** What the view that mounts a sheet decides. */
-export interface SheetPlacement {
+export interface SheetPlacement extends SheetPresentation {
   /** Where the open sheet is, in the coordinates of its parent. */
   frame: LayoutRectangle;
-  /** Called once the sheet has slid out. The parent then unmounts it. */
-  onClose: () => void;
 }
 
 interface SheetProps extends SheetPlacement {
@@ -41,7 +39,9 @@ interface SheetProps extends SheetPlacement {
 /** Drawn inside the root view, because a presented sheet fails in an extension. */
 export function Sheet({
   frame: { x, y, width, height },
-  onClose,
+  isOpen,
+  onRequestClose,
+  onClosed,
   title,
   isTitleHidden = false,
   headerContent,
@@ -52,10 +52,11 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const scrollRef = useRef<ScrollView>(null);
-  const { hiddenFraction, dragGesture, dismissSheet } = useSheetMotion(
-    height,
-    onClose
-  );
+  const { hiddenFraction, dragGesture } = useSheetMotion(height, {
+    isOpen,
+    onRequestClose,
+    onClosed
+  });
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: 1 - hiddenFraction.get()
   }));
@@ -69,16 +70,20 @@ export function Sheet({
       testID='sheet'
       role='dialog'
       aria-label={title}
-      aria-modal={isDimmed}
-      onAccessibilityEscape={dismissSheet}
-      style={[StyleSheet.absoluteFill, styles.overlay]}>
+      aria-modal={isDimmed && isOpen}
+      onAccessibilityEscape={onRequestClose}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.overlay,
+        !isOpen && styles.closing
+      ]}>
       {isDimmed && (
         <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
           <Pressable
             testID='sheet-backdrop'
             accessible={false}
             tabIndex={-1}
-            onPress={dismissSheet}
+            onPress={onRequestClose}
             style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
           />
         </Animated.View>
@@ -105,7 +110,7 @@ export function Sheet({
               <IconButton
                 icon='x'
                 label={t('common.close')}
-                onPress={dismissSheet}
+                onPress={onRequestClose}
               />
             </View>
           </View>
@@ -132,6 +137,8 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   overlay: { overflow: 'hidden', pointerEvents: 'box-none' },
+  // A closing sheet's rows slide over the controls that the next touch is meant for.
+  closing: { pointerEvents: 'none' },
   surface: {
     position: 'absolute',
     borderTopLeftRadius: RADII.sheet,

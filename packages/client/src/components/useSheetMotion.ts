@@ -27,36 +27,38 @@ const DRAG_THRESHOLD = 8;
 const PROJECTION_SEC = 0.2;
 const DISMISS_FRACTION = 0.35;
 
+export interface SheetPresentation {
+  /** The sheet slides out when this turns false. */
+  isOpen: boolean;
+  onRequestClose: () => void;
+  /** Called once the sheet has slid out, so that the parent can unmount it. Must be memoized. */
+  onClosed: () => void;
+}
+
 interface SheetMotion {
   /** From 0 (open) to 1 (below its frame). */
   hiddenFraction: SharedValue<number>;
   dragGesture: PanGesture;
-  /** Slides the sheet out, then calls `onClose`. */
-  dismissSheet: () => void;
 }
 
 /** Slides a sheet in when it mounts. */
 export function useSheetMotion(
   height: number,
-  onClose: () => void
+  { isOpen, onRequestClose, onClosed }: SheetPresentation
 ): SheetMotion {
   const timing = useIsMotionReduced() ? REDUCED_MOTION_TIMING : SLIDE_TIMING;
   const hiddenFraction = useSharedValue(1);
 
   useEffect(() => {
-    hiddenFraction.set(withTiming(0, timing));
-  }, [hiddenFraction, timing]);
-
-  function dismissSheet(): void {
-    'worklet';
     hiddenFraction.set(
-      withTiming(1, timing, (isFinished) => {
-        if (isFinished) {
-          scheduleOnRN(onClose);
+      withTiming(isOpen ? 0 : 1, timing, () => {
+        // An interrupted slide counts too, or a drag in progress would leave a closed sheet mounted.
+        if (!isOpen) {
+          scheduleOnRN(onClosed);
         }
       })
     );
-  }
+  }, [hiddenFraction, isOpen, onClosed, timing]);
 
   const dragGesture = usePanGesture({
     testID: 'sheet-drag',
@@ -67,12 +69,12 @@ export function useSheetMotion(
     onDeactivate: ({ translationY, velocityY, canceled }) => {
       const projectedY = translationY + velocityY * PROJECTION_SEC;
       if (!canceled && projectedY > height * DISMISS_FRACTION) {
-        dismissSheet();
+        scheduleOnRN(onRequestClose);
       } else {
         hiddenFraction.set(withTiming(0, timing));
       }
     }
   });
 
-  return { hiddenFraction, dragGesture, dismissSheet };
+  return { hiddenFraction, dragGesture };
 }

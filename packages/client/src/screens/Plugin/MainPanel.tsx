@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { MIN_TOUCH_TARGET, SPACING } from '../../configs/theme';
 import { Knobs } from './Knobs/Knobs';
-import { convertFrameToStyle, type Frame } from './layout/frame';
+import type { Frame } from './layout/frame';
 import type { PanelLayout } from './layout/panelLayout';
 import {
   isBehindSheet,
   type SheetLayout,
   type SheetName
 } from './layout/sheetLayout';
+import { PanelRegion } from './PanelRegion';
 import { PresetBar } from './PresetBar';
 import { Toolbar } from './Toolbar/Toolbar';
 import { TouchField } from './TouchField/TouchField';
@@ -29,62 +30,53 @@ export function MainPanel({
   onToggleSheet
 }: MainPanelProps): ReactElement {
   const { t } = useTranslation();
-  const { size, scale, field, presetBar } = layout;
+  const { size, scale, wordmark, presetBar, undoRedo, field, knobs, toolbar } =
+    layout;
   const fieldScale = openSheet?.fieldScale ?? 1;
+  const scaledField = { ...field, height: field.height * fieldScale };
 
-  /** VoiceOver skips a region whose `visibleFrame` is behind the open sheet. */
-  function renderRegion(
-    frame: Frame,
-    content: ReactElement,
-    visibleFrame = frame
-  ): ReactElement {
-    return (
-      <View
-        collapsable={false}
-        aria-hidden={
-          openSheet !== null &&
-          isBehindSheet(visibleFrame, layout, openSheet.frame)
-        }
-        style={convertFrameToStyle(frame)}>
-        {content}
-      </View>
-    );
+  function isCovered(frame: Frame): boolean {
+    return openSheet !== null && isBehindSheet(frame, layout, openSheet.frame);
   }
 
   return (
     <View style={[styles.panel, size, { transform: [{ scale }] }]}>
-      {layout.wordmark &&
-        renderRegion(
-          layout.wordmark,
+      {wordmark && (
+        <PanelRegion frame={wordmark} isCovered={isCovered(wordmark)}>
           <AppText variant='heading' numberOfLines={1} style={styles.wordmark}>
             {t('common.appName')}
           </AppText>
-        )}
-      {renderRegion(
-        presetBar,
+        </PanelRegion>
+      )}
+      <PanelRegion frame={presetBar} isCovered={isCovered(presetBar)}>
         <PresetBar
           width={presetBar.width}
           onPressName={() => onToggleSheet('presets')}
         />
+      </PanelRegion>
+      {undoRedo && (
+        <PanelRegion frame={undoRedo} isCovered={isCovered(undoRedo)}>
+          <UndoRedoButtons />
+        </PanelRegion>
       )}
-      {layout.undoRedo && renderRegion(layout.undoRedo, <UndoRedoButtons />)}
-      {renderRegion(
-        field,
-        <TouchField sideLength={field.width} scale={fieldScale} />,
-        {
-          ...field,
-          height: field.height * fieldScale
-        }
-      )}
-      {renderRegion(layout.knobs, <Knobs layout={layout.knobLayout} />)}
-      {renderRegion(
-        layout.toolbar,
+      <PanelRegion frame={field} isCovered={isCovered(scaledField)}>
+        <TouchField sideLength={field.width} scale={fieldScale} />
+      </PanelRegion>
+      <PanelRegion frame={knobs}>
+        <Knobs
+          layout={layout.knobLayout}
+          isFrameCovered={(frame) =>
+            isCovered({ ...frame, x: knobs.x + frame.x, y: knobs.y + frame.y })
+          }
+        />
+      </PanelRegion>
+      <PanelRegion frame={toolbar} isCovered={isCovered(toolbar)}>
         <Toolbar
           isFooter={layout.footer !== null}
           openSheetName={openSheet?.name ?? null}
           onToggleSheet={onToggleSheet}
         />
-      )}
+      </PanelRegion>
     </View>
   );
 }

@@ -1,38 +1,38 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import backdropImage from '../../../assets/artwork/backdrop.jpg';
 import type { Size } from './layout/frame';
 import { computePanelLayout } from './layout/panelLayout';
-import {
-  computeSheetLayout,
-  isBehindSheet,
-  type SheetName
-} from './layout/sheetLayout';
+import { computeSheetLayout, isBehindSheet } from './layout/sheetLayout';
 import { MainPanel } from './MainPanel';
 import { MidiSheet } from './MidiSheet/MidiSheet';
 import { OrbitsSheet } from './OrbitsSheet/OrbitsSheet';
 import { PresetsSheet } from './PresetsSheet/PresetsSheet';
 import { ToneSheet } from './ToneSheet/ToneSheet';
+import { useSheetSelection } from './useSheetSelection';
 
 function PanelWithSheets({ viewSize }: { viewSize: Size }): ReactElement {
-  const [sheetName, setSheetName] = useState<SheetName | null>(null);
-  const layout = computePanelLayout(viewSize);
-  const openSheet = sheetName && {
+  const { sheetName, isOpen, toggleSheet, closeSheet, unmountSheet } =
+    useSheetSelection();
+  const layout = useMemo(() => computePanelLayout(viewSize), [viewSize]);
+  const sheet = sheetName && {
     name: sheetName,
     ...computeSheetLayout(viewSize, layout, sheetName)
   };
-  const placement = openSheet && {
-    frame: openSheet.frame,
-    onClose: () => setSheetName(null)
+  const placement = sheet && {
+    frame: sheet.frame,
+    isOpen,
+    onRequestClose: closeSheet,
+    onClosed: unmountSheet
   };
 
   return (
     <>
       <MainPanel
         layout={layout}
-        openSheet={openSheet}
-        onToggleSheet={(name) => setSheetName(name === sheetName ? null : name)}
+        openSheet={isOpen ? sheet : null}
+        onToggleSheet={toggleSheet}
       />
       {placement && (
         <>

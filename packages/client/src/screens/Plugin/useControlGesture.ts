@@ -11,6 +11,8 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 /** A finger that moves farther is dragging, so two quick adjustments do not reset the control. */
 const MAX_TAP_DISTANCE = 16;
 const MAX_TAP_DURATION_MS = 250;
+/** Between the two taps. Gesture Handler's default on iOS, 200 ms, misses an unhurried double-tap. */
+const MAX_TAP_INTERVAL_MS = 300;
 
 interface ControlGestureOptions {
   testID: string;
@@ -44,6 +46,8 @@ export function useControlGesture({
   const pan = usePanGesture({
     testID,
     minDistance: 1,
+    // A second finger would move the reported position to the midpoint of both.
+    maxPointers: 1,
     onBegin: (event) => {
       'worklet';
       isPressed.set(true);
@@ -61,6 +65,7 @@ export function useControlGesture({
     numberOfTaps: 2,
     maxDistance: MAX_TAP_DISTANCE,
     maxDuration: MAX_TAP_DURATION_MS,
+    maxDelay: MAX_TAP_INTERVAL_MS,
     onActivate: onDoubleTap
   });
   return { gesture: useSimultaneousGestures(pan, doubleTap), isPressed };

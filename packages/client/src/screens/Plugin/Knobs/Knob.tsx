@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -9,22 +9,20 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { ValueReadout } from '../../../components/ValueReadout';
 import { PALETTES, SPACING } from '../../../configs/theme';
-import { convertFrameToStyle, createSquare, type Frame } from '../layout/frame';
+import { convertFrameToStyle, createSquare } from '../layout/frame';
 import type { DialLayout, KnobKey } from '../layout/knobLayout';
 import { PANEL_COLORS } from '../panelColors';
 import { useKnobGesture } from './useKnobGesture';
 
 interface KnobProps {
   parameterKey: KnobKey;
-  cell: Frame;
   dial: DialLayout;
   isLocked: boolean;
 }
 
 /** The touch target and the text of a knob, which lie over its `Dial`. */
-export function Knob({
+export const Knob = memo(function Knob({
   parameterKey,
-  cell,
   dial,
   isLocked
 }: KnobProps): ReactElement {
@@ -48,44 +46,41 @@ export function Knob({
   );
 
   return (
-    <View style={convertFrameToStyle(cell)}>
-      <GestureDetector gesture={gesture}>
-        <View
-          {...control.accessibilityProps}
-          accessibilityHint={isLocked ? t('knobs.lockedHint') : undefined}
-          style={styles.target}>
-          <Animated.View
-            style={[
-              faceStyle,
-              styles.highlight,
-              { borderRadius: radius },
-              pressStyle
-            ]}
+    <GestureDetector gesture={gesture}>
+      <View
+        {...control.accessibilityProps}
+        accessibilityHint={isLocked ? t('knobs.lockedHint') : undefined}
+        style={styles.target}>
+        <Animated.View
+          style={[
+            faceStyle,
+            styles.highlight,
+            { borderRadius: radius },
+            pressStyle
+          ]}
+        />
+        <View style={[faceStyle, styles.face]}>
+          <ValueReadout
+            parameter={control.parameter}
+            position={control.position}
+            style={[styles.readout, { fontSize: readoutFontSize }]}
           />
-          <View style={[faceStyle, styles.face]}>
-            <ValueReadout
-              parameter={control.parameter}
-              position={control.position}
-              style={[styles.readout, { fontSize: readoutFontSize }]}
-            />
-          </View>
-          <View
-            style={[styles.labelRow, { top: labelTop, height: labelHeight }]}>
-            {isLocked && (
-              <Icon name='lock' size={11} color={PALETTES.dark.accent} />
-            )}
-            <AppText
-              variant='label'
-              numberOfLines={1}
-              style={[styles.label, { fontSize: labelFontSize }]}>
-              {t(`knobs.labels.${parameterKey}`)}
-            </AppText>
-          </View>
         </View>
-      </GestureDetector>
-    </View>
+        <View style={[styles.labelRow, { top: labelTop, height: labelHeight }]}>
+          {isLocked && (
+            <Icon name='lock' size={11} color={PALETTES.dark.accent} />
+          )}
+          <AppText
+            variant='label'
+            numberOfLines={1}
+            style={[styles.label, { fontSize: labelFontSize }]}>
+            {t(`knobs.labels.${parameterKey}`)}
+          </AppText>
+        </View>
+      </View>
+    </GestureDetector>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { flex: 1 },

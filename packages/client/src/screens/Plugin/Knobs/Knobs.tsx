@@ -1,73 +1,53 @@
-import { PARAMETERS_BY_KEY } from '@braidlight/logic';
-import { Canvas, Group } from '@shopify/react-native-skia';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { useParameterValue } from '../../../audio/useAudioUnitState';
-import { useLiveValues } from '../../../audio/useLiveValues';
-import { ORBIT_COLORS } from '../../../configs/theme';
+import type { Frame } from '../layout/frame';
 import { KNOB_KEYS, type KnobLayout } from '../layout/knobLayout';
-import { useOrbitTargets } from '../useOrbitTargets';
-import { Dial } from './Dial';
+import { PanelRegion } from '../PanelRegion';
+import { DialsCanvas } from './DialsCanvas';
 import { Knob } from './Knob';
 import { PageButton } from './PageButton';
 
 interface KnobsProps {
   layout: KnobLayout;
+  /** `frame` is relative to the knobs' area. */
+  isFrameCovered: (frame: Frame) => boolean;
 }
 
-/** All dials share one canvas, because each canvas is a Metal layer that counts toward the extension's memory limit. */
 export function Knobs({
-  layout: { cells, dial, pageButton }
+  layout: { cells, dial, pageButton },
+  isFrameCovered
 }: KnobsProps): ReactElement {
-  const { basePositions, modulatedPositions } = useLiveValues();
-  const orbitTargets = useOrbitTargets();
   const isMixLocked = useParameterValue('mixLockEnabled') === 1;
   const [isSecondPage, setIsSecondPage] = useState(false);
 
   const firstIndex = pageButton && isSecondPage ? cells.length : 0;
-  const visibleKnobs = KNOB_KEYS.flatMap((key, index) => {
-    const cell = cells[index - firstIndex];
-    return cell ? [{ key, cell, isLocked: key === 'mix' && isMixLocked }] : [];
-  });
+  const knobs = useMemo(
+    () =>
+      KNOB_KEYS.flatMap((key, index) => {
+        const cell = cells[index - firstIndex];
+        const isLocked = key === 'mix' && isMixLocked;
+        return cell ? [{ key, cell, isLocked }] : [];
+      }),
+    [cells, firstIndex, isMixLocked]
+  );
 
   return (
     <>
-      <Canvas testID='knobs-canvas' colorSpace='srgb' style={styles.canvas}>
-        {visibleKnobs.map(({ key, cell, isLocked }) => (
-          <Group
-            key={key}
-            transform={[{ translateX: cell.x }, { translateY: cell.y }]}>
-            <Dial
-              parameter={PARAMETERS_BY_KEY[key]}
-              layout={dial}
-              position={basePositions[key]}
-              modulatedPosition={modulatedPositions[key]}
-              modulationColor={
-                isLocked ? undefined : ORBIT_COLORS[orbitTargets.indexOf(key)]
-              }
-            />
-          </Group>
-        ))}
-      </Canvas>
-      {visibleKnobs.map(({ key, cell, isLocked }) => (
-        <Knob
-          key={key}
-          parameterKey={key}
-          cell={cell}
-          dial={dial}
-          isLocked={isLocked}
-        />
+      <DialsCanvas knobs={knobs} dial={dial} />
+      {knobs.map(({ key, cell, isLocked }) => (
+        <PanelRegion key={key} frame={cell} isCovered={isFrameCovered(cell)}>
+          <Knob parameterKey={key} dial={dial} isLocked={isLocked} />
+        </PanelRegion>
       ))}
       {pageButton && (
-        <PageButton
-          frame={pageButton}
-          isSecondPage={isSecondPage}
-          onPress={() => setIsSecondPage(!isSecondPage)}
-        />
+        <PanelRegion frame={pageButton} isCovered={isFrameCovered(pageButton)}>
+          <PageButton
+            isSecondPage={isSecondPage}
+            onPress={() => setIsSecondPage(!isSecondPage)}
+          />
+        </PanelRegion>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ canvas: { flex: 1 } });

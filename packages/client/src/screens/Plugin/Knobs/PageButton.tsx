@@ -5,18 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { OPACITIES, SPACING } from '../../../configs/theme';
-import { convertFrameToStyle, type Frame } from '../layout/frame';
 import { PANEL_COLORS } from '../panelColors';
 
 interface PageButtonProps {
-  frame: Frame;
   isSecondPage: boolean;
   onPress: () => void;
 }
 
 /** Switches between the two pages of knobs in a small view. */
 export function PageButton({
-  frame,
   isSecondPage,
   onPress
 }: PageButtonProps): ReactElement {
@@ -25,7 +22,7 @@ export function PageButton({
     <Touchable
       aria-label={t(isSecondPage ? 'knobs.previousPage' : 'knobs.nextPage')}
       onPress={onPress}
-      style={[convertFrameToStyle(frame), styles.button]}>
+      style={styles.button}>
       <Icon
         name={isSecondPage ? 'chevronLeft' : 'chevronRight'}
         color={PANEL_COLORS.label}
@@ -39,7 +36,7 @@ export function PageButton({
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', gap: SPACING.xs },
+  button: { flex: 1, alignItems: 'center', gap: SPACING.xs },
   indicator: { flexDirection: 'row', gap: SPACING.xs },
   dot: {
     width: 5,

@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useParameterValue } from '../../../audio/useAudioUnitState';
-import { useEditParameters } from '../../../audio/useEditParameters';
 import { useVisualMode } from '../../../audio/useVisualMode';
+import { Touchable } from '../../../components/Touchable';
 import type { IconName } from '../../../configs/icons';
-import { ORBIT_COLORS, PALETTES, SPACING } from '../../../configs/theme';
+import { ORBIT_COLORS, SPACING } from '../../../configs/theme';
 import type { SheetName } from '../layout/sheetLayout';
 import { PANEL_COLORS } from '../panelColors';
 import { useOrbitTargets } from '../useOrbitTargets';
-import { ToolbarButton } from './ToolbarButton';
+import { FreezeButton } from './FreezeButton';
+import { TOOLBAR_TARGET_STYLE, ToolbarItem } from './ToolbarItem';
 
 const VISUAL_MODE_ICONS: Record<VisualMode, IconName> = {
   expressive: 'sparkles',
@@ -31,8 +31,6 @@ export function Toolbar({
   onToggleSheet
 }: ToolbarProps): ReactElement {
   const { t } = useTranslation();
-  const editParameters = useEditParameters();
-  const isFrozen = useParameterValue('freezeEnabled') === 1;
   const { visualMode, cycleVisualMode } = useVisualMode();
   const visualModeLabel = t(`visualModes.${visualMode}`);
   const enabledOrbitIndex = useOrbitTargets().findIndex(
@@ -45,38 +43,38 @@ export function Toolbar({
     color?: string
   ): ReactElement {
     const isOpen = sheetName === openSheetName;
+    const label = t(`toolbar.${sheetName}`);
     return (
-      <ToolbarButton
-        icon={icon}
-        label={t(`toolbar.${sheetName}`)}
+      <Touchable
+        aria-label={label}
         aria-expanded={isOpen}
-        color={color}
-        backgroundColor={isOpen ? PANEL_COLORS.highlight : undefined}
         onPress={() => onToggleSheet(sheetName)}
-      />
+        style={TOOLBAR_TARGET_STYLE}>
+        <ToolbarItem
+          icon={icon}
+          label={label}
+          color={color}
+          backgroundColor={isOpen ? PANEL_COLORS.highlight : undefined}
+        />
+      </Touchable>
     );
   }
 
   return (
     <View style={[styles.toolbar, isFooter && styles.footer]}>
-      <ToolbarButton
-        icon='snowflake'
-        label={t('parameters.freezeEnabled')}
-        role='switch'
-        aria-checked={isFrozen}
-        color={isFrozen ? PALETTES.dark.onAccent : undefined}
-        backgroundColor={isFrozen ? PALETTES.dark.accent : undefined}
-        onPress={() => editParameters({ freezeEnabled: isFrozen ? 0 : 1 })}
-      />
+      <FreezeButton />
       {renderSheetButton('tone', 'slidersHorizontal')}
       {renderSheetButton('orbits', 'orbit', ORBIT_COLORS[enabledOrbitIndex])}
       {renderSheetButton('midi', 'piano')}
-      <ToolbarButton
-        icon={VISUAL_MODE_ICONS[visualMode]}
-        label={visualModeLabel}
+      <Touchable
         aria-label={t('toolbar.visualsLabel', { mode: visualModeLabel })}
         onPress={cycleVisualMode}
-      />
+        style={TOOLBAR_TARGET_STYLE}>
+        <ToolbarItem
+          icon={VISUAL_MODE_ICONS[visualMode]}
+          label={visualModeLabel}
+        />
+      </Touchable>
     </View>
   );
 }

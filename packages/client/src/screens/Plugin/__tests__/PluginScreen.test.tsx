@@ -3,7 +3,7 @@ import { Profiler } from 'react';
 
 import { createFakeServices } from '../../../../test/fakeServices';
 import { advanceFrames, installFakeFrames } from '../../../../test/frames';
-import { performDrag, startDrag } from '../../../../test/gestures';
+import { performDrag, performTap, startDrag } from '../../../../test/gestures';
 import {
   automateParameter,
   getAnimatedText,
@@ -46,7 +46,7 @@ describe('the main panel', () => {
     const { instance } = await renderPlugin();
     await automateParameter(instance, 'freezeEnabled', initialValue);
 
-    await pressButton('Freeze');
+    await performTap('freeze');
 
     expect(getParameter(instance, 'freezeEnabled')).toBe(expectedValue);
   });
@@ -73,6 +73,16 @@ describe('the main panel', () => {
 
     expect(screen.queryByLabelText('Decay')).not.toBeOnTheScreen();
     expect(screen.getByLabelText('Fragment size')).toBeOnTheScreen();
+  });
+
+  it('leaves to VoiceOver the knobs above a side sheet', async () => {
+    await renderPlugin({ size: { width: 1366, height: 900 } });
+
+    await openSheet('Tone');
+
+    expect(screen.getByLabelText(/^(Damping|Pre-delay)$/)).toHaveAccessibleName(
+      'Damping'
+    );
   });
 
   it('keeps a sheet open while the host collapses the view', async () => {
@@ -172,7 +182,7 @@ describe('the views of two instances', () => {
   it('each edit their own instance', async () => {
     const instances = await renderTwoViews();
 
-    fireEvent.press(screen.getAllByLabelText('Freeze')[0]!);
+    fireEvent(screen.getAllByLabelText('Freeze')[0]!, 'accessibilityTap');
     await advanceFrames();
 
     expect(

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, installFakeFrames } from '../../../../../test/frames';
 import {
@@ -76,6 +76,27 @@ describe('the Tone sheet', () => {
     instance.render([tail], [tail]);
 
     expect(Math.max(...tail.slice(-480).map(Math.abs))).toBe(0);
+  });
+});
+
+describe('a closing sheet', () => {
+  it('takes no more touches', async () => {
+    const { instance } = await renderToneSheet();
+    await pressButton('Close');
+
+    await pressButton('Mix lock');
+
+    expect(getParameter(instance, 'mixLockEnabled')).toBe(0);
+  });
+
+  it('opens again from the toolbar', async () => {
+    await renderToneSheet();
+    await pressButton('Close');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Tone' }));
+    await advanceTime(SHEET_SLIDE_MS);
+
+    expect(screen.getByTestId('sheet')).toBeOnTheScreen();
   });
 });
 

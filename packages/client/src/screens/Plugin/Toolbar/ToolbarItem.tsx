@@ -1,35 +1,31 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import type { IconName } from '../../../configs/icons';
-import { RADII } from '../../../configs/theme';
+import { MIN_TOUCH_TARGET, RADII } from '../../../configs/theme';
 import { PANEL_COLORS } from '../panelColors';
 
-interface ToolbarButtonProps extends Omit<
-  TouchableProps,
-  'children' | 'style'
-> {
+export interface ToolbarItemProps {
   icon: IconName;
   label: string;
   color?: string;
   backgroundColor?: string;
 }
 
-export function ToolbarButton({
+/** For the touch target that contains a `ToolbarItem`. */
+export const TOOLBAR_TARGET_STYLE = { flex: 1, maxWidth: 96 };
+
+/** The drawn part of a toolbar button. */
+export function ToolbarItem({
   icon,
   label,
   color = PANEL_COLORS.label,
-  backgroundColor,
-  ...touchableProps
-}: ToolbarButtonProps): ReactElement {
+  backgroundColor
+}: ToolbarItemProps): ReactElement {
   return (
-    <Touchable
-      aria-label={label}
-      {...touchableProps}
-      style={[styles.button, { backgroundColor }]}>
+    <View style={[styles.item, { backgroundColor }]}>
       <Icon name={icon} color={color} />
       <AppText
         variant='caption'
@@ -37,15 +33,15 @@ export function ToolbarButton({
         style={[styles.label, { color }]}>
         {label}
       </AppText>
-    </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    flex: 1,
-    maxWidth: 96,
+  item: {
+    height: MIN_TOUCH_TARGET,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 2,
     borderRadius: RADII.control
   },
