@@ -1,36 +1,43 @@
 import { Canvas, Fill, Shader, Skia } from '@shopify/react-native-skia';
 import { memo, useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
 import { useLiveValues } from '../../../audio/useLiveValues';
+import { layoutStyles } from '../../../theme/layoutStyles';
 import { useOrbitTargets } from '../useOrbitTargets';
 import { BRAID_SHADER_SOURCE } from './braidShader';
 import { convertTouchToPoint } from './fieldGeometry';
 import { FieldHandle } from './FieldHandle';
 import { OrbitDot } from './OrbitDot';
+import type { BraidMotion } from './useBraidMotion';
 import { useBraidUniforms } from './useBraidUniforms';
-import { useVisualStyle } from './useVisualStyle';
+import type { VisualStyle } from './useVisualStyle';
 
 const DIMMED_BRAID_OPACITY = 0.35;
 const ORBIT_DRAW_ORDER = [1, 0] as const;
 
 interface FieldCanvasProps {
   sideLength: number;
+  visualStyle: VisualStyle;
+  motion: BraidMotion;
   isDimmed: boolean;
   isPressed: DerivedValue<boolean>;
 }
 
-/** Memoized, because each render records and draws the whole canvas again. */
+/**
+ * Memoized, because each render records and draws the whole canvas again. It must not render when
+ * the view hides, since iOS refuses Metal commands from a process in the background.
+ */
 export const FieldCanvas = memo(function FieldCanvas({
   sideLength,
+  visualStyle,
+  motion,
   isDimmed,
   isPressed
 }: FieldCanvasProps): ReactElement {
   const liveValues = useLiveValues();
   const orbitTargets = useOrbitTargets();
-  const visualStyle = useVisualStyle();
-  const uniforms = useBraidUniforms(sideLength, visualStyle);
+  const uniforms = useBraidUniforms(sideLength, visualStyle, motion);
   const { touchX, touchY } = liveValues.basePositions;
   const handleCenter = useDerivedValue(() =>
     convertTouchToPoint(touchX.get(), touchY.get(), sideLength)
@@ -44,7 +51,7 @@ export const FieldCanvas = memo(function FieldCanvas({
   }
 
   return (
-    <Canvas testID='field-canvas' colorSpace='srgb' style={styles.canvas}>
+    <Canvas testID='field-canvas' colorSpace='srgb' style={layoutStyles.fill}>
       <Fill opacity={isDimmed ? DIMMED_BRAID_OPACITY : 1}>
         <Shader source={braidEffect} uniforms={uniforms} />
       </Fill>
@@ -64,6 +71,7 @@ export const FieldCanvas = memo(function FieldCanvas({
               liveValues={liveValues}
               handleCenter={handleCenter}
               sideLength={sideLength}
+              motion={motion}
               hasTrail={visualStyle.hasTrails}
             />
           )
@@ -72,5 +80,3 @@ export const FieldCanvas = memo(function FieldCanvas({
     </Canvas>
   );
 });
-
-const styles = StyleSheet.create({ canvas: { flex: 1 } });

@@ -12,6 +12,7 @@ import {
   type Point
 } from './fieldGeometry';
 import { OrbitTrail } from './OrbitTrail';
+import type { BraidMotion } from './useBraidMotion';
 
 /** On the ring, Orbit 1 swings around the top and Orbit 2 around the bottom, and they never meet. */
 const MAX_SWING_RADIANS = 0.42 * Math.PI;
@@ -22,6 +23,7 @@ interface OrbitDotProps {
   liveValues: LiveValues;
   handleCenter: DerivedValue<Point>;
   sideLength: number;
+  motion: BraidMotion;
   hasTrail: boolean;
 }
 
@@ -32,6 +34,7 @@ export function OrbitDot({
   liveValues,
   handleCenter,
   sideLength,
+  motion,
   hasTrail
 }: OrbitDotProps): ReactElement {
   const { touchX, touchY } = liveValues.modulatedPositions;
@@ -70,6 +73,7 @@ export function OrbitDot({
         <OrbitTrail
           key={sideLength}
           center={center}
+          motion={motion}
           width={2 * radius}
           maxLength={0.8 * sideLength}
         />

@@ -1,20 +1,23 @@
 import { Group, Path, Skia } from '@shopify/react-native-skia';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
+  useAnimatedReaction,
   useDerivedValue,
   useSharedValue,
   type DerivedValue
 } from 'react-native-reanimated';
 
 import type { Point } from './fieldGeometry';
-import { prependTrailPoint, TRAIL_SAMPLE_RATE_HZ } from './trailPoints';
-import { useThrottledFrames } from './useThrottledFrames';
+import { prependTrailPoint } from './trailPoints';
+import type { BraidMotion } from './useBraidMotion';
 
 /** The fraction of the trail that each stroke covers. A shorter stroke is wider, so together they taper. */
 const STROKE_ENDS = [0.15, 0.3, 0.45, 0.6, 0.8, 1];
 
 interface OrbitTrailProps {
   center: DerivedValue<Point>;
+  /** `center` is sampled whenever this changes. */
+  motion: BraidMotion;
   /** At the dot. */
   width: number;
   maxLength: number;
@@ -23,15 +26,15 @@ interface OrbitTrailProps {
 /** The recent path of an Orbit's dot, in the color of its group. */
 export function OrbitTrail({
   center,
+  motion,
   width,
   maxLength
 }: OrbitTrailProps): ReactElement {
   const points = useSharedValue<Point[]>([]);
-  const recordPoint = useCallback(() => {
-    'worklet';
-    points.set(prependTrailPoint(points.get(), center.get(), maxLength));
-  }, [center, maxLength, points]);
-  useThrottledFrames(TRAIL_SAMPLE_RATE_HZ, recordPoint);
+  useAnimatedReaction(
+    () => motion.get(),
+    () => points.set(prependTrailPoint(points.get(), center.get(), maxLength))
+  );
 
   // The dot can move after a frame's sample, so the path starts at `center`.
   const path = useDerivedValue(() =>

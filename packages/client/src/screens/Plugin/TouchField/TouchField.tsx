@@ -15,7 +15,9 @@ import { RADII } from '../../../configs/theme';
 import { PANEL_COLORS } from '../panelColors';
 import { FieldCanvas } from './FieldCanvas';
 import { FieldLabels } from './FieldLabels';
+import { useBraidMotion } from './useBraidMotion';
 import { useFieldGesture } from './useFieldGesture';
+import { useVisualStyle } from './useVisualStyle';
 
 const SCALE_DURATION_MS = 220;
 
@@ -39,6 +41,8 @@ export function TouchField({
   const isGrainOff = useAudioUnitState(
     (state) => getBaseValue(state, PARAMETERS_BY_KEY.grainAmount) === 0
   );
+  const visualStyle = useVisualStyle();
+  const motion = useBraidMotion(visualStyle);
   const duration = useIsMotionReduced() ? 0 : SCALE_DURATION_MS;
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: withTiming(scale, { duration }) }]
@@ -49,6 +53,8 @@ export function TouchField({
       <Animated.View testID='touch-field' style={[styles.field, scaleStyle]}>
         <FieldCanvas
           sideLength={sideLength}
+          visualStyle={visualStyle}
+          motion={motion}
           isDimmed={isGrainOff}
           isPressed={isPressed}
         />

@@ -1,8 +1,6 @@
 import type { Point } from './fieldGeometry';
 
-/** One sample for each frame of the Expressive mode. */
-export const TRAIL_SAMPLE_RATE_HZ = 60;
-/** 0.6 s of samples. */
+/** 0.6 s at the Expressive mode's 60 frames per second. */
 const MAX_POINT_COUNT = 36;
 
 /**

@@ -1,6 +1,6 @@
 import type { VisualMode } from '@braidlight/logic';
+import { useMemo } from 'react';
 
-import { useIsViewVisible } from '../../../audio/useAudioUnitState';
 import { useVisualMode } from '../../../audio/useVisualMode';
 import { useIsMotionReduced } from '../../../components/useIsMotionReduced';
 
@@ -41,12 +41,12 @@ const VISUAL_STYLES: Record<VisualMode, VisualStyle> = {
   still: { ...NO_MOTION, ribbonScale: 1 }
 };
 
-/** Reduced motion and a hidden view stop the animation of any mode. */
+/** Reduced motion stops the animation of any mode. */
 export function useVisualStyle(): VisualStyle {
   const visualStyle = VISUAL_STYLES[useVisualMode().visualMode];
-  const isVisible = useIsViewVisible();
   const isMotionReduced = useIsMotionReduced();
-  return isVisible && !isMotionReduced
-    ? visualStyle
-    : { ...visualStyle, ...NO_MOTION };
+  return useMemo(
+    () => (isMotionReduced ? { ...visualStyle, ...NO_MOTION } : visualStyle),
+    [isMotionReduced, visualStyle]
+  );
 }

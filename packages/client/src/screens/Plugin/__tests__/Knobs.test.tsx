@@ -12,10 +12,9 @@ import {
   SMALLEST_SIZE
 } from '../../../../test/renderPlugin';
 import type { ParameterValues } from '../../../audio/SoundEditor';
-import { findDot } from './canvasQueries';
+import { findDot, ORBIT_1_COLOR } from './canvasQueries';
 import { createPlayingInstance, playFrames } from './hostPlayback';
 
-const ORBIT_1_COLOR = '#ffb86b';
 const PADLOCK_GLYPH = '\ue10b';
 const ORBIT_ON_MIX = {
   mix: 0.5,

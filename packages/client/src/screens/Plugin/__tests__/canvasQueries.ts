@@ -1,8 +1,11 @@
+import type { SkPath } from '@shopify/react-native-skia';
 import { screen } from '@testing-library/react-native';
 import { isSharedValue } from 'react-native-reanimated';
 
 import type { BraidUniforms } from '../TouchField/braidShader';
 import type { Point } from '../TouchField/fieldGeometry';
+
+export const ORBIT_1_COLOR = '#ffb86b';
 
 type CanvasTestId = 'field-canvas' | 'knobs-canvas';
 
@@ -56,6 +59,9 @@ export function findDot(testId: CanvasTestId, color: string) {
 }
 
 /** Trails are the field's only paths. */
-export function hasTrail() {
-  return readDrawings('field-canvas').some(({ type }) => type === 'skPath');
+export function findTrail() {
+  const trail = readDrawings('field-canvas').find(
+    ({ type }) => type === 'skPath'
+  );
+  return trail?.path as SkPath | undefined;
 }

@@ -1,56 +1,22 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import {
-  advanceFrames,
-  FRAME_MS,
-  installFakeFrames
-} from '../../../../test/frames';
+import { advanceFrames, installFakeFrames } from '../../../../test/frames';
 import { createFakeServices } from '../../../../test/fakeServices';
 import { performDrag } from '../../../../test/gestures';
 import {
   automateParameter,
   getParameter,
   pressButton,
-  renderPlugin,
-  SMALLEST_SIZE
+  renderPlugin
 } from '../../../../test/renderPlugin';
 import type { PluginInstance } from '../../../../../../dev/addon/PluginInstance';
-import type { ParameterValues } from '../../../audio/SoundEditor';
 import { writeSettings } from '../../../data/settingsStorage';
-import {
-  findDot,
-  getBraidUniforms,
-  hasTrail,
-  watchRedraws
-} from './canvasQueries';
+import { getBraidUniforms, watchRedraws } from './canvasQueries';
 import { createPlayingInstance, playFrames } from './hostPlayback';
-
-const ORBIT_1_COLOR = '#ffb86b';
-/** Orbit 1 in Sync at 1/4. Its default target is touchX. */
-const QUARTER_NOTE_ORBIT = {
-  orbit1Enabled: 1,
-  orbit1Mode: 1,
-  orbit1SyncDivision: 2
-};
-const ORBIT_ON_SIZE = { ...QUARTER_NOTE_ORBIT, orbit1Target: 1 };
-const VISUAL_MODE_LABELS = ['Expressive', 'Calm', 'Still'];
+import { ORBIT_ON_SIZE, renderInMode } from './visualModes';
 
 installFakeFrames();
-
-async function renderInMode(modeLabel: string, values: ParameterValues = {}) {
-  const view = await renderPlugin({
-    instance: createPlayingInstance(values),
-    size: SMALLEST_SIZE
-  });
-  for (const label of VISUAL_MODE_LABELS.slice(
-    0,
-    VISUAL_MODE_LABELS.indexOf(modeLabel)
-  )) {
-    await pressButton(`Visuals: ${label}`);
-  }
-  return view;
-}
 
 async function isFieldRedrawnDuringPlayback(instance: PluginInstance) {
   await advanceFrames();
@@ -64,55 +30,6 @@ async function measurePhaseAdvance() {
   await advanceFrames(20);
   return getBraidUniforms().phase - initialPhase;
 }
-
-describe("an Orbit's dot", () => {
-  it('acceptance check 7: completes a cycle every 0.5 s in Sync at 1/4 and 120 BPM', async () => {
-    const { instance } = await renderInMode('Expressive', QUARTER_NOTE_ORBIT);
-    const positions: number[] = [];
-
-    for (let frameIndex = 0; frameIndex < 112; frameIndex++) {
-      await playFrames(instance, 1);
-      positions.push(findDot('field-canvas', ORBIT_1_COLOR)!.x);
-    }
-
-    const peakTimesSec = positions.flatMap((x, index) =>
-      x > positions[index - 1]! && x >= positions[index + 1]!
-        ? [(index * FRAME_MS) / 1000]
-        : []
-    );
-    expect((peakTimesSec[3]! - peakTimesSec[0]!) / 3).toBeCloseTo(0.5, 2);
-  });
-
-  it('is absent while the Orbit is off', async () => {
-    await renderInMode('Expressive');
-
-    expect(findDot('field-canvas', ORBIT_1_COLOR)).toBeUndefined();
-  });
-
-  it.each([
-    ['a touch target', QUARTER_NOTE_ORBIT],
-    ['a knob target', ORBIT_ON_SIZE]
-  ])('moves in Still with %s', async (_target, values) => {
-    const { instance } = await renderInMode('Still', values);
-    const initialX = findDot('field-canvas', ORBIT_1_COLOR)!.x;
-
-    await playFrames(instance, 8);
-
-    expect(findDot('field-canvas', ORBIT_1_COLOR)!.x).toBeGreaterThan(
-      initialX + 10
-    );
-  });
-
-  it.each([
-    ['Expressive', true],
-    ['Calm', false],
-    ['Still', false]
-  ])('in %s has a trail: %s', async (modeLabel, isTrailExpected) => {
-    await renderInMode(modeLabel, QUARTER_NOTE_ORBIT);
-
-    expect(hasTrail()).toBe(isTrailExpected);
-  });
-});
 
 describe('the braid', () => {
   it('is redrawn in Expressive', async () => {
@@ -238,6 +155,17 @@ describe('a hidden view', () => {
       expect(wasRedrawn()).toBe(false);
     }
   );
+
+  it('does not render the field one last time as it hides', async () => {
+    const { setVisibility } = await renderInMode('Expressive');
+    const expectedProps: unknown = screen.getByTestId('field-canvas').props;
+
+    await setVisibility(false);
+
+    expect(screen.getByTestId('field-canvas').props === expectedProps).toBe(
+      true
+    );
+  });
 
   it('animates again when it is shown', async () => {
     const { instance, setVisibility } = await renderInMode('Expressive');
