@@ -13,7 +13,15 @@ const workletCallsRule = require('./scripts/eslint/workletCallsRule');
 const JEST_FILES = ['**/__tests__/**', 'packages/client/test/**'];
 
 module.exports = defineConfig(
-  { ignores: ['**/build/', '**/Pods/', 'dev/.data/', 'playwright-report/'] },
+  {
+    ignores: [
+      '**/build/',
+      '**/Pods/',
+      '**/vendor/',
+      'dev/.data/',
+      'playwright-report/'
+    ]
+  },
   js.configs.recommended,
   prettierConfig,
   { rules: { curly: 'error', eqeqeq: 'error', 'no-nested-ternary': 'error' } },
