@@ -1,6 +1,7 @@
 /** Why a file is not a valid preset. `field` is a dotted path, such as `params.decaySec`. */
 export type PresetRejection =
-  | { kind: 'tooLarge' | 'unreadable' | 'empty' | 'invalidJson' | 'notPreset' }
+  | { kind: 'tooLarge' | 'unreadable' | 'notUtf8' }
+  | { kind: 'empty' | 'invalidJson' | 'notPreset' }
   | { kind: 'unsupportedVersion'; formatVersion: number }
   | { kind: 'missingField' | 'invalidField'; field: string }
   | {
@@ -18,7 +19,9 @@ function describeRejection(rejection: PresetRejection): string {
     case 'tooLarge':
       return `the file exceeds ${MAX_PRESET_FILE_BYTES} bytes`;
     case 'unreadable':
-      return 'the file cannot be read as UTF-8 text';
+      return 'the file cannot be read';
+    case 'notUtf8':
+      return 'the file is not UTF-8 text';
     case 'empty':
       return 'the file is empty';
     case 'invalidJson':

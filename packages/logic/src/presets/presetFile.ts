@@ -7,6 +7,9 @@ import {
   type Preset
 } from './presetSchema';
 
+/** What a UTF-8 decoder outputs for invalid bytes. */
+const REPLACEMENT_CHARACTER = '\ufffd';
+
 const versionedFileSchema = z.object({ formatVersion: z.number() });
 const rangeIssueSchema = z.object({
   input: z.number(),
@@ -14,6 +17,9 @@ const rangeIssueSchema = z.object({
 });
 
 function parseJson(text: string): unknown {
+  if (text.includes(REPLACEMENT_CHARACTER)) {
+    throw new PresetFileError({ kind: 'notUtf8' });
+  }
   // trim() also removes a byte-order mark.
   const trimmedText = text.trim();
   try {
@@ -67,5 +73,6 @@ export function parsePresetFile(text: string): Preset {
 
 /** Validates `preset` first, so the result always passes `parsePresetFile`. */
 export function serializePreset(preset: Preset): string {
-  return `${JSON.stringify(presetSchema.parse(preset), null, 2)}\n`;
+  const text = JSON.stringify(presetSchema.parse(preset), null, 2);
+  return `${text.replaceAll(REPLACEMENT_CHARACTER, '\\ufffd')}\n`;
 }

@@ -24,6 +24,14 @@ it.each([
 });
 
 it.each([
+  [
+    'the file is not UTF-8 text',
+    Buffer.from(createFileText({ name: 'Café' }), 'latin1').toString()
+  ],
+  [
+    'the file is not UTF-8 text',
+    Buffer.from(`\ufeff${sampleText}`, 'utf16le').toString()
+  ],
   ['the file is empty', ' \n'],
   ['the file is not valid UTF-8 JSON', sampleText.slice(0, 100)],
   ['the JSON is not an object with a numeric formatVersion', '[1, 2]'],

@@ -5,7 +5,8 @@ import { describeFailureCause } from '../importFailureText';
 describe('describeFailureCause', () => {
   it.each<[ImportFailure['cause'], string]>([
     [{ kind: 'tooLarge' }, 'over 1 MB'],
-    [{ kind: 'unreadable' }, "couldn't be opened as text"],
+    [{ kind: 'unreadable' }, "couldn't be opened"],
+    [{ kind: 'notUtf8' }, "isn't UTF-8 text"],
     [{ kind: 'unsupportedVersion', formatVersion: 2 }, 'preset format 2,'],
     [
       { kind: 'missingField', field: 'params.predelayMs' },
