@@ -1,4 +1,11 @@
-import { existsSync, mkdirSync, readFileSync, realpathSync } from 'node:fs';
+import type { FileEntry } from '@braidlight/client/src/app/services';
+import {
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  realpathSync,
+  statSync
+} from 'node:fs';
 import { mkdir, readdir, readFile, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
@@ -24,9 +31,18 @@ export class DataDirectory implements FileOperations {
     this.rootDirectory = realpathSync(directory);
   }
 
-  async listFileNames(devicePath: string): Promise<string[]> {
+  async listFiles(devicePath: string): Promise<FileEntry[]> {
     const directory = this.resolvePath(devicePath);
-    return existsSync(directory) ? readdir(directory) : [];
+    const names = existsSync(directory) ? await readdir(directory) : [];
+    return names.flatMap((name) => {
+      // The temporary file of an atomic write can be renamed after it is listed.
+      const stats = statSync(path.join(directory, name), {
+        throwIfNoEntry: false
+      });
+      return stats
+        ? { name, modifiedAtMs: stats.mtimeMs, sizeBytes: stats.size }
+        : [];
+    });
   }
 
   async getFileSizeBytes(devicePath: string): Promise<number> {

@@ -27,7 +27,7 @@ export class RpcServer {
     const { session } = this;
     const { dataDirectory, track } = session;
     const page: Page = createRpc<PageFunctions, HostFunctions>(socket, {
-      listFileNames: (directory) => dataDirectory.listFileNames(directory),
+      listFiles: (directory) => dataDirectory.listFiles(directory),
       getFileSizeBytes: (path) => dataDirectory.getFileSizeBytes(path),
       readTextFile: (path) => dataDirectory.readTextFile(path),
       writeTextFile: async (path, text) => {

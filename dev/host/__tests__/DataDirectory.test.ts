@@ -19,11 +19,11 @@ it('creates the parent directories of a file', async () => {
 });
 
 it('lists a missing directory as empty', async () => {
-  expect(await dataDirectory.listFileNames('/shared')).toEqual([]);
+  expect(await dataDirectory.listFiles('/shared')).toEqual([]);
 });
 
 it.each([
-  'listFileNames',
+  'listFiles',
   'getFileSizeBytes',
   'readTextFile',
   'writeTextFile',

@@ -1,4 +1,7 @@
-import type { FileSystem } from '@braidlight/client/src/app/services';
+import type {
+  FileEntry,
+  FileSystem
+} from '@braidlight/client/src/app/services';
 
 import { SHARED_DIRECTORY } from '../../protocol/rpc';
 import type { HostConnection } from '../HostConnection';
@@ -26,8 +29,8 @@ export class PreviewFileSystem implements FileSystem {
     return Promise.resolve('/temporary');
   }
 
-  listFileNames(directory: string): Promise<string[]> {
-    return this.connection.callHost((host) => host.listFileNames(directory));
+  listFiles(directory: string): Promise<FileEntry[]> {
+    return this.connection.callHost((host) => host.listFiles(directory));
   }
 
   async getFileSizeBytes(path: string): Promise<number> {
@@ -37,14 +40,11 @@ export class PreviewFileSystem implements FileSystem {
     );
   }
 
-  async readTextFile(path: string): Promise<string> {
-    const file = this.pickedFilesByPath.get(path);
-    // Invalid UTF-8 rejects, as it does on the phone.
-    return file
-      ? new TextDecoder('utf-8', { fatal: true }).decode(
-          await file.arrayBuffer()
-        )
-      : this.connection.callHost((host) => host.readTextFile(path));
+  readTextFile(path: string): Promise<string> {
+    return (
+      this.pickedFilesByPath.get(path)?.text() ??
+      this.connection.callHost((host) => host.readTextFile(path))
+    );
   }
 
   writeTextFile(path: string, text: string): Promise<void> {

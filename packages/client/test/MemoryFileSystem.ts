@@ -1,10 +1,12 @@
-import type { FileSystem } from '../src/app/services';
+import type { FileEntry, FileSystem } from '../src/app/services';
 
 export class MemoryFileSystem implements FileSystem {
   /** File contents by path. */
   readonly files = new Map<string, string>();
   /** While true, writes and deletes reject, as on a full or read-only volume. */
   isReadOnly = false;
+  private readonly modificationTimesMs = new Map<string, number>();
+  private clockMs = 0;
 
   async getSharedDirectory(): Promise<string> {
     return '/group';
@@ -14,11 +16,15 @@ export class MemoryFileSystem implements FileSystem {
     return '/temporary';
   }
 
-  async listFileNames(directory: string): Promise<string[]> {
+  async listFiles(directory: string): Promise<FileEntry[]> {
     const prefix = `${directory}/`;
-    return [...this.files.keys()]
-      .filter((path) => path.startsWith(prefix))
-      .map((path) => path.slice(prefix.length));
+    return [...this.files]
+      .filter(([path]) => path.startsWith(prefix))
+      .map(([path, text]) => ({
+        name: path.slice(prefix.length),
+        modifiedAtMs: this.modificationTimesMs.get(path) ?? 0,
+        sizeBytes: Buffer.byteLength(text)
+      }));
   }
 
   async getFileSizeBytes(path: string): Promise<number> {
@@ -32,6 +38,7 @@ export class MemoryFileSystem implements FileSystem {
   async writeTextFile(path: string, text: string): Promise<void> {
     this.assertWritable(path);
     this.files.set(path, text);
+    this.modificationTimesMs.set(path, ++this.clockMs);
   }
 
   async deleteFile(path: string): Promise<void> {

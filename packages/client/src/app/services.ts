@@ -1,13 +1,20 @@
 import type { AudioUnit } from '../audio/AudioUnit';
 
+export interface FileEntry {
+  name: string;
+  modifiedAtMs: number;
+  sizeBytes: number;
+}
+
 /** Paths are absolute, use `/`, and are not percent-encoded. */
 export interface FileSystem {
   /** The App Group container, which the app and the extension both read. */
   getSharedDirectory(): Promise<string>;
   getTemporaryDirectory(): Promise<string>;
   /** Resolves to an empty list if `directory` does not exist. */
-  listFileNames(directory: string): Promise<string[]>;
+  listFiles(directory: string): Promise<FileEntry[]>;
   getFileSizeBytes(path: string): Promise<number>;
+  /** Decodes UTF-8, with U+FFFD in place of invalid bytes. */
   readTextFile(path: string): Promise<string>;
   /** Creates or replaces the file atomically, with its parent directories. A failure leaves the old file. */
   writeTextFile(path: string, text: string): Promise<void>;

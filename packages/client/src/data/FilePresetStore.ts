@@ -8,15 +8,9 @@ import {
 
 import type { FileSystem } from '../app/services';
 import { FACTORY_PRESETS } from './factoryPresets';
-import {
-  deleteStoredPreset,
-  readImportFile,
-  readStoredPreset,
-  readStoredPresets,
-  writeExportFiles,
-  writeStoredPreset
-} from './presetFiles';
+import { PresetDirectory } from './PresetDirectory';
 import type { ImportResult, PresetListing, PresetStore } from './PresetStore';
+import { readImportFile, writeExportFiles } from './presetTransfer';
 
 function findFactoryPreset(id: string): Preset | undefined {
   return FACTORY_PRESETS.find((preset) => preset.id === id);
@@ -28,24 +22,28 @@ function assertUserPreset(id: string): void {
   }
 }
 
-/** One JSON file per preset. It caches nothing, because another process writes to the same directory. */
 export class FilePresetStore implements PresetStore {
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly directory: PresetDirectory;
+  private lastOperation: Promise<unknown> = Promise.resolve();
 
+  /** `onWrite` also follows a failed write, whose cause can be that another process deleted the file. */
   constructor(
     private readonly fileSystem: FileSystem,
-    private readonly createUuid: () => string
-  ) {}
+    private readonly createUuid: () => string,
+    private readonly onWrite?: () => void
+  ) {
+    this.directory = new PresetDirectory(fileSystem);
+  }
 
-  async list(): Promise<PresetListing> {
-    return {
+  list(): Promise<PresetListing> {
+    return this.enqueueOperation(async () => ({
       factoryPresets: FACTORY_PRESETS,
-      ...(await readStoredPresets(this.fileSystem))
-    };
+      ...(await this.directory.listPresets())
+    }));
   }
 
   async load(id: string): Promise<Preset> {
-    return findFactoryPreset(id) ?? readStoredPreset(this.fileSystem, id);
+    return findFactoryPreset(id) ?? this.directory.readPreset(id);
   }
 
   save(name: string, content: PresetContent): Promise<Preset> {
@@ -80,16 +78,17 @@ export class FilePresetStore implements PresetStore {
 
   async delete(id: string): Promise<void> {
     assertUserPreset(id);
-    await this.enqueueWrite(() => deleteStoredPreset(this.fileSystem, id));
+    await this.enqueueWrite(() => this.directory.deletePreset(id));
   }
 
   import(paths: readonly string[]): Promise<ImportResult> {
     return this.enqueueWrite(async () => {
-      const names = await this.readNames();
+      let names: NameRegistry | undefined;
       const result: ImportResult = { importedPresets: [], failures: [] };
       for (const path of paths) {
         try {
           const original = await readImportFile(this.fileSystem, path);
+          names ??= await this.readNames();
           const name = names.reserveUniqueName(original.name);
           result.importedPresets.push(
             await this.createPreset(name, 'imported', original)
@@ -109,26 +108,43 @@ export class FilePresetStore implements PresetStore {
   }
 
   async export(ids: readonly string[]): Promise<string[]> {
-    const presets: Preset[] = [];
-    for (const id of ids) {
-      presets.push(await this.load(id));
-    }
+    const allPresets = await this.enqueueOperation(() => this.readAllPresets());
+    const presetsById = new Map(
+      allPresets.map((preset) => [preset.id, preset])
+    );
+    const presets = ids.map((id) => {
+      const preset = presetsById.get(id);
+      if (!preset) {
+        throw new Error(`Preset ${id} is missing or unreadable`);
+      }
+      return preset;
+    });
     return writeExportFiles(this.fileSystem, presets);
   }
 
-  /** Runs writes one at a time, so that two concurrent saves cannot choose the same name. */
-  private enqueueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
-    const result = this.lastWrite.then(write, write);
-    this.lastWrite = result;
+  /** Runs one operation at a time, so that concurrent saves get different names and listings resolve in order. */
+  private enqueueOperation<Result>(
+    operation: () => Promise<Result>
+  ): Promise<Result> {
+    const result = this.lastOperation.then(operation, operation);
+    this.lastOperation = result;
     return result;
   }
 
+  private enqueueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
+    return this.enqueueOperation(write).finally(() => this.onWrite?.());
+  }
+
+  private async readAllPresets(): Promise<Preset[]> {
+    const { userPresets } = await this.directory.listPresets();
+    return [...FACTORY_PRESETS, ...userPresets];
+  }
+
   private async readNames(excludedId?: string): Promise<NameRegistry> {
-    const { factoryPresets, userPresets } = await this.list();
-    const presets = [...factoryPresets, ...userPresets].filter(
-      ({ id }) => id !== excludedId
+    const presets = await this.readAllPresets();
+    return new NameRegistry(
+      presets.filter(({ id }) => id !== excludedId).map(({ name }) => name)
     );
-    return new NameRegistry(presets.map(({ name }) => name));
   }
 
   private async createPreset(
@@ -148,7 +164,7 @@ export class FilePresetStore implements PresetStore {
       orbits,
       visualMode
     };
-    await writeStoredPreset(this.fileSystem, preset);
+    await this.directory.writePreset(preset);
     return preset;
   }
 
@@ -162,7 +178,7 @@ export class FilePresetStore implements PresetStore {
       ...changes,
       updatedAt: new Date().toISOString()
     };
-    await writeStoredPreset(this.fileSystem, preset);
+    await this.directory.writePreset(preset);
     return preset;
   }
 }

@@ -3,17 +3,18 @@ import {
   useCallback,
   useEffect,
   useMemo,
-  useRef,
   useState,
   type ReactElement,
   type ReactNode
 } from 'react';
 
+import type { CommonServices, FileSystem } from '../app/services';
 import { useCommonServices } from '../app/ServicesContext';
 import { useRequiredContext } from '../app/useRequiredContext';
 import { FACTORY_PRESETS } from './factoryPresets';
 import { FilePresetStore } from './FilePresetStore';
 import type { PresetListing, PresetStore } from './PresetStore';
+import { publishStoreChange, subscribeToStoreChanges } from './storeChanges';
 
 interface ListingState extends PresetListing {
   /** Of the user presets. Factory presets are always listed, and an error keeps the previous listing. */
@@ -22,7 +23,7 @@ interface ListingState extends PresetListing {
 
 export interface PresetLibrary extends ListingState {
   store: PresetStore;
-  /** Lists the presets again. Call it after a write and when a list appears. It never rejects. */
+  /** Lists the presets again, as each write through `store` also does. It never rejects. */
   reloadPresets: () => Promise<void>;
 }
 
@@ -32,6 +33,22 @@ const INITIAL_LISTING: ListingState = {
   userPresets: [],
   unreadableFileCount: 0
 };
+
+const storesByFileSystem = new WeakMap<FileSystem, PresetStore>();
+
+/** The views of one process share a store, and with it the write queue and the parsed files. */
+function getSharedStore({
+  fileSystem,
+  createUuid
+}: CommonServices): PresetStore {
+  const store =
+    storesByFileSystem.get(fileSystem) ??
+    new FilePresetStore(fileSystem, createUuid, () =>
+      publishStoreChange('presets')
+    );
+  storesByFileSystem.set(fileSystem, store);
+  return store;
+}
 
 const PresetLibraryContext = createContext<PresetLibrary | null>(null);
 
@@ -44,32 +61,26 @@ export function PresetLibraryProvider({
   isForeground,
   children
 }: PresetLibraryProviderProps): ReactElement {
-  const { fileSystem, createUuid } = useCommonServices();
-  const store = useMemo(
-    () => new FilePresetStore(fileSystem, createUuid),
-    [fileSystem, createUuid]
-  );
+  const store = getSharedStore(useCommonServices());
   const [listing, setListing] = useState(INITIAL_LISTING);
-  const latestRequestId = useRef(0);
 
   const reloadPresets = useCallback(async (): Promise<void> => {
-    const requestId = ++latestRequestId.current;
-    let changes: Partial<ListingState>;
     try {
-      changes = { status: 'ready', ...(await store.list()) };
+      setListing({ status: 'ready', ...(await store.list()) });
     } catch {
-      changes = { status: 'error' };
-    }
-    // A slow earlier request must not replace the result of a later one.
-    if (requestId === latestRequestId.current) {
-      setListing((previousListing) => ({ ...previousListing, ...changes }));
+      setListing((previousListing) => ({
+        ...previousListing,
+        status: 'error'
+      }));
     }
   }, [store]);
 
   useEffect(() => {
-    if (isForeground) {
-      void reloadPresets();
+    if (!isForeground) {
+      return undefined;
     }
+    void reloadPresets();
+    return subscribeToStoreChanges('presets', () => void reloadPresets());
   }, [isForeground, reloadPresets]);
 
   const library = useMemo(

@@ -12,6 +12,7 @@ import {
 import { useCommonServices } from '../app/ServicesContext';
 import { useRequiredContext } from '../app/useRequiredContext';
 import { readSettings, writeSettings } from './settingsStorage';
+import { subscribeToStoreChanges } from './storeChanges';
 
 interface SettingsContextValue {
   settings: Settings;
@@ -34,9 +35,15 @@ export function SettingsProvider({
   const [settings, setSettings] = useState(() => readSettings(keyValueStorage));
 
   useEffect(() => {
-    if (isForeground) {
+    function reloadSettings(): void {
       setSettings(readSettings(keyValueStorage));
     }
+
+    if (!isForeground) {
+      return undefined;
+    }
+    reloadSettings();
+    return subscribeToStoreChanges('settings', reloadSettings);
   }, [isForeground, keyValueStorage]);
 
   const updateSettings = useCallback(

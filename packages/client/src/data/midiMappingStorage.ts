@@ -6,6 +6,7 @@ import {
 } from '@braidlight/logic';
 
 import type { KeyValueStorage } from '../app/services';
+import { publishStoreChange } from './storeChanges';
 
 export function readMidiMappings(storage: KeyValueStorage): MidiMapping[] {
   return parseMidiMappings(storage.getString(MIDI_MAPPINGS_STORAGE_KEY));
@@ -17,4 +18,5 @@ export function writeMidiMappings(
   mappings: readonly MidiMapping[]
 ): void {
   storage.setString(MIDI_MAPPINGS_STORAGE_KEY, serializeMidiMappings(mappings));
+  publishStoreChange('midiMappings');
 }

@@ -5,6 +5,7 @@ import {
 } from '@braidlight/logic';
 
 import type { KeyValueStorage } from '../app/services';
+import { publishStoreChange } from './storeChanges';
 
 const SETTINGS_STORAGE_KEY = 'settings';
 
@@ -21,4 +22,5 @@ export function writeSettings(
     SETTINGS_STORAGE_KEY,
     serializeSettings({ ...readSettings(storage), ...changes })
   );
+  publishStoreChange('settings');
 }

@@ -1,6 +1,6 @@
 import {
   exists,
-  readdir,
+  readDir,
   readFile,
   stat,
   TemporaryDirectoryPath,
@@ -14,8 +14,14 @@ export const fileSystem: FileSystem = {
   getSharedDirectory: () => NativeFileStorage.getAppGroupDirectory(),
   getTemporaryDirectory: () =>
     Promise.resolve(TemporaryDirectoryPath.replace(/\/$/, '')),
-  listFileNames: async (directory) =>
-    (await exists(directory)) ? readdir(directory) : [],
+  listFiles: async (directory) => {
+    const entries = (await exists(directory)) ? await readDir(directory) : [];
+    return entries.map(({ name, mtime, size }) => ({
+      name,
+      modifiedAtMs: mtime?.getTime() ?? 0,
+      sizeBytes: size
+    }));
+  },
   getFileSizeBytes: async (path) => (await stat(path)).size,
   readTextFile: (path) => readFile(path, 'utf8'),
   writeTextFile: (path, text) =>

@@ -11,7 +11,7 @@ export interface PresetActionOptions {
   onOverwritePreset?: (preset: Preset) => Promise<unknown>;
 }
 
-/** Each action asks what it needs to, reloads the listing and reports its own failure. None rejects. */
+/** Each action asks what it needs to and reports its own failure. None rejects. */
 interface PresetActions {
   renamePreset: (preset: Preset) => void;
   overwritePreset: (preset: Preset) => Promise<void>;
@@ -41,7 +41,6 @@ export function usePresetActions({
           message: t('presetActions.writeFailedAdvice')
         });
       }
-      await reloadPresets();
     }
 
     async function confirmWrite(
@@ -65,8 +64,7 @@ export function usePresetActions({
         dialogs.showNamePrompt({
           title: t('presetActions.rename.label'),
           initialName: preset.name,
-          onSubmit: (name) =>
-            store.rename(preset.id, name).finally(reloadPresets)
+          onSubmit: (name) => store.rename(preset.id, name)
         }),
       overwritePreset: (preset) =>
         confirmWrite('overwrite', preset, async () =>

@@ -23,6 +23,53 @@ describe('list', () => {
     expect(userPresets).toEqual([preset]);
   });
 
+  it('shows a rename by another store that keeps the file size', async () => {
+    const { fileSystem, store, preset } = await createStoreWithPreset();
+    await store.list();
+
+    await createMemoryPresetStore(fileSystem).rename(preset.id, 'Air');
+
+    expect((await store.list()).userPresets).toMatchObject([{ name: 'Air' }]);
+  });
+
+  it('omits a preset that another store deleted', async () => {
+    const { fileSystem, store, preset } = await createStoreWithPreset();
+    await store.list();
+
+    await createMemoryPresetStore(fileSystem).delete(preset.id);
+
+    expect((await store.list()).userPresets).toEqual([]);
+  });
+
+  it('shows its own rename when the modification time stays the same', async () => {
+    const { fileSystem, store, preset } = await createStoreWithPreset();
+    const files = await fileSystem.listFiles('/group/Presets');
+    jest.spyOn(fileSystem, 'listFiles').mockResolvedValue(files);
+
+    await store.rename(preset.id, 'Air');
+
+    expect((await store.list()).userPresets).toMatchObject([{ name: 'Air' }]);
+  });
+
+  it('reads an unchanged file once', async () => {
+    const { fileSystem, store } = await createStoreWithPreset();
+    const readTextFile = jest.spyOn(fileSystem, 'readTextFile');
+
+    await Promise.all([store.list(), store.list()]);
+
+    expect(readTextFile).toHaveBeenCalledTimes(1);
+  });
+
+  it('reads a file again after a failed read', async () => {
+    const { fileSystem, store, preset } = await createStoreWithPreset();
+    jest
+      .spyOn(fileSystem, 'readTextFile')
+      .mockRejectedValueOnce(new Error('EIO'));
+    await store.list();
+
+    expect((await store.list()).userPresets).toEqual([preset]);
+  });
+
   it('sorts 70 user presets by name', async () => {
     const store = createMemoryPresetStore();
     const expectedNames = Array.from(

@@ -37,7 +37,7 @@ it('reads what another process stored when it returns to the foreground', () => 
 
 it('keeps a field that another process stored when it updates a different field', () => {
   const { result, storage } = renderSettings();
-  writeSettings(storage, { reduceMotion: true });
+  storage.setString('settings', '{"reduceMotion":true}');
 
   act(() => {
     result.current.updateSettings({ visualMode: 'calm' });
@@ -59,4 +59,12 @@ it('applies a change to the view when storage is read-only', () => {
   });
 
   expect(result.current.settings.visualMode).toBe('still');
+});
+
+it('shows what another view of the process stores', () => {
+  const { result, storage } = renderSettings();
+
+  act(() => writeSettings(storage, { visualMode: 'calm' }));
+
+  expect(result.current.settings.visualMode).toBe('calm');
 });

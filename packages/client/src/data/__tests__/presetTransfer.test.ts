@@ -23,7 +23,7 @@ function createStoreWithFiles(files: Record<string, string>) {
 
 const nameArbitrary = fc
   .oneof(
-    fc.constantFrom('Pad 1/4', 'Pad 1:4', '..', '🎹'.repeat(40)),
+    fc.constantFrom('Pad 1/4', 'Pad 1:4', '..', '\ufffd', '🎹'.repeat(40)),
     fc.string({ unit: 'binary', minLength: 1, maxLength: 40, size: 'max' })
   )
   .filter((name) => findNameError(name) === null);
@@ -81,6 +81,14 @@ it('restores any exported library on another device, with equal values and new i
   await fc.assert(property, { seed: 1, numRuns: 100 });
 });
 
+it('rejects the export of a deleted preset', async () => {
+  const { store } = createStoreWithFiles({});
+  const { id } = await store.duplicate(FACTORY_PRESETS[0]!.id);
+  await store.delete(id);
+
+  await expect(store.export([id])).rejects.toThrow('missing');
+});
+
 describe('import', () => {
   it('numbers duplicate names within one batch', async () => {
     const { store } = createStoreWithFiles({
@@ -121,6 +129,17 @@ describe('import', () => {
     const { failures } = await store.import(['/large.json']);
 
     expect(failures).toMatchObject([{ cause: { kind: 'tooLarge' } }]);
+  });
+
+  it('reports a store that cannot be listed as a failed write', async () => {
+    const { fileSystem, store } = createStoreWithFiles({
+      '/valid.json': validText
+    });
+    jest.spyOn(fileSystem, 'listFiles').mockRejectedValue(new Error('EIO'));
+
+    const { failures } = await store.import(['/valid.json']);
+
+    expect(failures).toMatchObject([{ cause: { kind: 'writeFailed' } }]);
   });
 
   it('reports a failed write apart from an invalid file', async () => {

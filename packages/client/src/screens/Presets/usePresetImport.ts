@@ -10,7 +10,7 @@ type ImportFiles = (getPaths: () => Promise<string[]>) => Promise<void>;
 
 export function usePresetImport(): ImportFiles {
   const { t } = useTranslation();
-  const { store, reloadPresets } = usePresetLibrary();
+  const { store } = usePresetLibrary();
   const { showMessage } = useDialogs();
 
   return useCallback(
@@ -18,9 +18,7 @@ export function usePresetImport(): ImportFiles {
       try {
         const paths = await getPaths();
         if (paths.length > 0) {
-          const result = await store.import(paths);
-          await reloadPresets();
-          showMessage(createImportMessage(t, result));
+          showMessage(createImportMessage(t, await store.import(paths)));
         }
       } catch {
         showMessage({
@@ -29,6 +27,6 @@ export function usePresetImport(): ImportFiles {
         });
       }
     },
-    [reloadPresets, showMessage, store, t]
+    [showMessage, store, t]
   );
 }

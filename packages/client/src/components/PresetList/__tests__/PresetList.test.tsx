@@ -153,7 +153,7 @@ describe('listing states', () => {
   it('shows an activity indicator while the user presets load', async () => {
     const services = createFakeServices();
     jest
-      .spyOn(services.fileSystem, 'listFileNames')
+      .spyOn(services.fileSystem, 'listFiles')
       .mockReturnValue(new Promise(() => {}));
 
     await renderPresetList(services);
@@ -163,12 +163,12 @@ describe('listing states', () => {
 
   it('recovers from a failed listing with Try again', async () => {
     const services = createServicesWithPresets([hallDrift]);
-    const listFileNames = jest
-      .spyOn(services.fileSystem, 'listFileNames')
+    const listFiles = jest
+      .spyOn(services.fileSystem, 'listFiles')
       .mockRejectedValue(new Error('EIO'));
     await renderPresetList(services);
 
-    listFileNames.mockRestore();
+    listFiles.mockRestore();
     await pressControls('Try again');
 
     expect(getListedNames()).toContain('Hall Drift');
