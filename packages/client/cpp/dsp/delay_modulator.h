@@ -1,17 +1,18 @@
 #pragma once
 
+#include <array>
+
 #include "dsp/audio_block.h"
 #include "dsp/line_mixing.h"
-#include "dsp/simd.h"
 
 namespace braidlight {
 
-/// Sweeps the read positions of four lines with slow triangle waves, so that the network's
+/// Sweeps the read positions of three lines with slow triangle waves, so that the network's
 /// resonances keep moving and none rings. Render thread only.
 class DelayModulator {
  public:
-  /// Lines 0 to 3 are modulated, one per vector lane.
-  static constexpr int kModulatedLineCount = kLaneCount;
+  /// Lines 0 to 2. A fourth does not lower the tail's coloration; with two it rises by 0.06 dB.
+  static constexpr int kModulatedLineCount = 3;
   /// Cubic interpolation reads three samples more than a block.
   static constexpr int kReadSampleCount = kBlockFrameCount + 3;
 
@@ -31,15 +32,15 @@ class DelayModulator {
             MonoBlock& output) const;
 
  private:
-  Int4 depthSampleCounts_{};
-  /// Steps from the shortest delay of each sweep.
-  Int4 positions_{};
-  Int4 directions_{};
+  struct Sweep {
+    int depthSampleCount;
+    /// Steps from the sweep's shortest delay, at the start and at the end of the block.
+    int startStepCount;
+    int endStepCount;
+    int direction;
+  };
 
-  Int4 offsetSampleCounts_{};
-  /// Interpolation weights, by tap and then by line.
-  Float4x4 startWeights_{};
-  Float4x4 weightStepsPerFrame_{};
+  std::array<Sweep, kModulatedLineCount> sweeps_{};
 };
 
 }  // namespace braidlight

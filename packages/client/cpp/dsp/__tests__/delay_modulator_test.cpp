@@ -16,16 +16,16 @@ Signal applyModulatedDelay(const Signal& input, double freezeSec = 100.0) {
   return processSignal(input, [&](StereoBlock& block, double timeSec) {
     const MonoBlock lineInput = block.left;
     modulator.advanceBlock(timeSec >= freezeSec);
-    modulator.read(lines, 3, kLengthSampleCount, block.left);
-    std::copy(lineInput.begin(), lineInput.end(), lines.getWriteBlock(3));
+    modulator.read(lines, 2, kLengthSampleCount, block.left);
+    std::copy(lineInput.begin(), lineInput.end(), lines.getWriteBlock(2));
     lines.commitBlock();
   });
 }
 
-TEST(DelayModulator, DetunesARisingSweepBy135HundredthsOfACent) {
+TEST(DelayModulator, DetunesARisingSweepBy169HundredthsOfACent) {
   const Signal output = applyModulatedDelay(createSine(4000.0, 0.8));
 
-  EXPECT_NEAR(measureToneLevelDb(output.sliceLeft(0.1, 0.8), 4000.0 * std::exp2(-1.35 / 1200.0)),
+  EXPECT_NEAR(measureToneLevelDb(output.sliceLeft(0.1, 0.8), 4000.0 * std::exp2(-1.69 / 1200.0)),
               0.0, 0.05);
 }
 
