@@ -14,4 +14,6 @@ struct alignas(16) StereoBlock {
   MonoBlock right;
 };
 
+inline constexpr StereoBlock kSilentBlock{};
+
 }  // namespace braidlight

@@ -29,7 +29,7 @@ constexpr std::array<std::array<double, Diffuser::kSignalCount>, kStageCount> kS
 
 /// One tap at a random point in each eighth of 62 ms, which is the spacing of the network's output
 /// taps, so their bursts join into an even envelope.
-constexpr TapLayout kBurstLayout = {{
+constexpr TapDefinitions kBurstTaps = {{
     {0, 0.00F, 1.0F},
     {1, 6.94F, 1.0F},
     {2, 16.22F, 1.0F},
@@ -56,7 +56,7 @@ int findOldestAge(const StageAges& ages) { return *std::max_element(ages.begin()
 }  // namespace
 
 Diffuser::Diffuser(double sampleRate, int latencyFrameCount)
-    : outputTaps_(sampleRate, kBurstLayout, kStageCompensationGain) {
+    : outputTaps_(sampleRate, {kTailOctaveCount, kBurstTaps}, kStageCompensationGain) {
   for (int stageIndex = 0; stageIndex < kStageCount; ++stageIndex) {
     const int outputAge = stageIndex + 1 < kStageCount
                               ? findOldestAge(computeStageAges(stageIndex + 1, sampleRate))

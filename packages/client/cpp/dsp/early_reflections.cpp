@@ -6,7 +6,7 @@ namespace {
 /// Envelope peaks at the rear microphone pair in St Paul's Hall (docs/engine.md). A weight is the
 /// measured amplitude with the hall's 2.3 s decay divided out. Mixed polarities keep the taps from
 /// summing to a bass boost.
-constexpr TapLayout kReflectionLayout = {{
+constexpr TapDefinitions kReflectionTaps = {{
     {kLeftChannel, 29.14F, 0.199F},
     {kRightChannel, 16.24F, 0.166F},
     {kLeftChannel, 34.78F, -0.219F},
@@ -22,12 +22,11 @@ constexpr float kFarSideGain = 0.63F;
 /// Puts the reflections 7 to 15 dB above the diffuse sound around them, as in the hall.
 constexpr float kReflectionGain = 0.48F;
 
-constexpr StereoBlock kSilentBlock{};
-
 }  // namespace
 
 EarlyReflections::EarlyReflections(double sampleRate, int latencyFrameCount)
-    : taps_(sampleRate, kReflectionLayout, kReflectionGain, -latencyFrameCount) {}
+    : taps_(sampleRate, {kReflectionOctaveCount, kReflectionTaps}, kReflectionGain,
+            -latencyFrameCount) {}
 
 void EarlyReflections::process(const StereoDelayLine& history, const Room& room,
                                StereoBlock& output) {

@@ -15,7 +15,7 @@ constexpr double kResizeIntervalSec = 0.03;
 /// Every line is tapped once, in pairs 62 ms apart, so the tail starts before the first
 /// feedback arrives. A weight squared is the mean share of lines that are longer than the pair's
 /// interval: the first pass then fades as the feedback builds up, and the envelope stays even.
-constexpr TapLayout kOutputLayout = {{
+constexpr TapDefinitions kOutputTaps = {{
     {0, 0.00F, 1.0F},
     {7, 2.19F, 1.0F},
     {2, 65.01F, -1.0F},
@@ -37,7 +37,7 @@ FeedbackDelayNetwork::FeedbackDelayNetwork(double sampleRate)
     : sampleRate_(sampleRate),
       modulator_(sampleRate),
       dampingFilter_(sampleRate),
-      outputTaps_(sampleRate, kOutputLayout, 1.0F),
+      outputTaps_(sampleRate, {kTailOctaveCount, kOutputTaps}, 1.0F),
       lines_(computeLongestLength(sampleRate) + modulator_.getMaxOffsetSampleCount(),
              DelayModulator::kReadSampleCount),
       resizeCrossfade_(sampleRate, kResizeCrossfadeSec) {}
@@ -124,6 +124,8 @@ LineSpans FeedbackDelayNetwork::readLines(LineBlocks& storage) {
   for (int lineIndex = 0; lineIndex < kLineCount; ++lineIndex) {
     spans[lineIndex] =
         readLine(lineIndex, lengths_[lineIndex], isLineInverted_[lineIndex], storage[lineIndex]);
+    // Two blocks ahead covers the next read, whatever its alignment and sweep.
+    lines_.prefetch(lengths_[lineIndex] - 2 * kBlockFrameCount, lineIndex);
   }
   if (resizeCrossfade_.isRamping()) {
     MonoBlock previousStorage;

@@ -6,7 +6,7 @@ namespace braidlight {
 namespace {
 
 /// Lengths at `kHallSize`, in a roughly geometric series. Their sum, 1.5 s, is the number of
-/// resonances per hertz. Every second length is among the first four, which are modulated.
+/// resonances per hertz. The first three, which are modulated, are not neighbours in the series.
 constexpr std::array<float, kLineCount> kLengthsMs = {118.3F, 160.9F, 214.1F, 291.7F,
                                                       101.3F, 138.7F, 187.3F, 252.1F};
 
@@ -22,7 +22,8 @@ bool isOddNumberPrime(int oddNumber) {
 }  // namespace
 
 int computeLineLength(int lineIndex, float size, double sampleRate) {
-  const float lengthSec = kLengthsMs[lineIndex] / 1000.0F * computeDelayScale(size);
+  const float lengthSec =
+      kLengthsMs[lineIndex] / 1000.0F * computeDelayScale(size, kTailOctaveCount);
   int sampleCount = convertToSampleCount(lengthSec, sampleRate) | 1;
   while (!isOddNumberPrime(sampleCount)) {
     sampleCount += 2;
@@ -43,7 +44,7 @@ float computeMeanLengthSec(float size) {
   for (const float lengthMs : kLengthsMs) {
     totalMs += lengthMs;
   }
-  return totalMs / 1000.0F / kLineCount * computeDelayScale(size);
+  return totalMs / 1000.0F / kLineCount * computeDelayScale(size, kTailOctaveCount);
 }
 
 }  // namespace braidlight

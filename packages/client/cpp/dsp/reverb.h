@@ -18,7 +18,7 @@ class Reverb {
  public:
   /// No sample stays inside longer without reaching the output: the diffuser and the longest line
   /// at Size 1.
-  static constexpr double kMaxDelaySec = 0.75;
+  static constexpr double kMaxDelaySec = 0.5;
 
   /// `latencyFrameCount` is the delay that the caller adds. The reverb shortens its own by as much.
   Reverb(double sampleRate, int latencyFrameCount);

@@ -14,12 +14,15 @@ struct Room {
 
 /// The Size at which the reflections arrive when the measured hall's do.
 inline constexpr float kHallSize = 0.6F;
-/// Size spans 0.35 to 2 times the hall's dimensions: from a studio to a cathedral.
-inline constexpr float kSizeOctaveCount = 2.5F;
+/// Size scales the reflections by 0.35 to 2: from a studio to a cathedral.
+inline constexpr float kReflectionOctaveCount = 2.5F;
+/// Size scales the tail's delays by 0.72 to 1.25. Shorter lines have too few resonances and ring;
+/// a longer burst has gaps between its taps and flutters.
+inline constexpr float kTailOctaveCount = 0.8F;
 
-/// Returns the factor that `size` applies to every delay of the reverb.
-inline float computeDelayScale(float size) {
-  return std::exp2(kSizeOctaveCount * (size - kHallSize));
+/// Returns the factor that `size` applies to a delay that spans `octaveCount` from Size 0 to 1.
+inline float computeDelayScale(float size, float octaveCount) {
+  return std::exp2(octaveCount * (size - kHallSize));
 }
 
 /// Returns 10^(-3 * delaySec / decaySec): the gain at which a signal that is delayed by `delaySec`

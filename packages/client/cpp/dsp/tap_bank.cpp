@@ -27,13 +27,13 @@ void TapBank::reset() {
 }
 
 TapBank::Taps TapBank::computeTaps(const Room& room) const {
-  const float delayScale = computeDelayScale(room.size);
+  const float delayScale = computeDelayScale(room.size, layout_.octaveCount);
   Taps taps{};
   float power = 0.0F;
   for (int tapIndex = 0; tapIndex < kLineCount; ++tapIndex) {
-    const float delaySec = layout_[tapIndex].delayMs / 1000.0F * delayScale;
+    const float delaySec = layout_.taps[tapIndex].delayMs / 1000.0F * delayScale;
     const int delaySampleCount = convertToSampleCount(delaySec, sampleRate_) + offsetSampleCount_;
-    const float gain = layout_[tapIndex].weight * computeDecayGain(delaySec, room.decaySec);
+    const float gain = layout_.taps[tapIndex].weight * computeDecayGain(delaySec, room.decaySec);
     taps.ages[tapIndex] = std::max(delaySampleCount, 0) + kBlockFrameCount;
     taps.gains[tapIndex] = gain;
     power += gain * gain;

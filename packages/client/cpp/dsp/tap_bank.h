@@ -17,7 +17,13 @@ struct TapDefinition {
   float weight;
 };
 
-using TapLayout = std::array<TapDefinition, kLineCount>;
+using TapDefinitions = std::array<TapDefinition, kLineCount>;
+
+struct TapLayout {
+  /// The range of every delay from Size 0 to 1.
+  float octaveCount;
+  TapDefinitions taps;
+};
 
 /// Eight feed-forward taps on a delay line. Size scales their delays. Decay sets their relative
 /// gains, while their total power stays constant.
@@ -57,10 +63,12 @@ class TapBank {
     WeightedSpans output;
     output.gains = taps_.gains;
     for (int tapIndex = 0; tapIndex < kLineCount; ++tapIndex) {
-      output.spans[tapIndex] = lines.read(taps_.ages[tapIndex], layout_[tapIndex].channelIndex);
+      output.spans[tapIndex] =
+          lines.read(taps_.ages[tapIndex], layout_.taps[tapIndex].channelIndex);
     }
     if (crossfade_.isRamping()) {
-      crossfadeMovingTap(lines.read(previousAge_, layout_[movingTapIndex_].channelIndex), output);
+      crossfadeMovingTap(lines.read(previousAge_, layout_.taps[movingTapIndex_].channelIndex),
+                         output);
     }
     return output;
   }

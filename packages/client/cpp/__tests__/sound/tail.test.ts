@@ -5,7 +5,11 @@ import {
   measureMixingTimeMs,
   measureReflectionProminenceDb
 } from '../../../test/audio/impulseResponse';
-import { REFERENCE_SETTINGS, renderEffect } from '../../../test/audio/render';
+import {
+  REFERENCE_SETTINGS,
+  renderEffect,
+  type Settings
+} from '../../../test/audio/render';
 import {
   createImpulse,
   createSine,
@@ -41,18 +45,24 @@ describe('the early response', () => {
 });
 
 describe.each([2, 10])('the late tail at Decay %d s', (decaySec) => {
-  function renderLateTail() {
+  function renderLateTail(settings: Settings = {}) {
     return extractLateTail(
       renderEffect(createImpulse(decaySec + 0.5), {
         ...REFERENCE_SETTINGS,
-        decaySec
+        decaySec,
+        ...settings
       })
     );
   }
 
-  it('has a coloration of at most 5.9 dB', () => {
-    expect(measureColorationDb(renderLateTail())).toBeLessThanOrEqual(5.9);
-  });
+  it.each([0, 0.6, 1])(
+    'has a coloration of at most 5.9 dB at Size %d',
+    (size) => {
+      expect(measureColorationDb(renderLateTail({ size }))).toBeLessThanOrEqual(
+        5.9
+      );
+    }
+  );
 
   it('has a left/right correlation of at most 0.05', () => {
     expect(measureChannelCorrelation(renderLateTail())).toBeLessThanOrEqual(

@@ -29,11 +29,11 @@ TEST(LineLengths, AreMutuallyPrimeAtEverySizeAndSampleRate) {
   }
 }
 
-TEST(LineLengths, DoubleFromTheDefaultSizeToTheLargest) {
+TEST(LineLengths, GrowBy74PercentFromSize0ToSize1) {
   for (int lineIndex = 0; lineIndex < kLineCount; ++lineIndex) {
-    const double defaultLength = computeLineLength(lineIndex, 0.6F, 48000);
+    const double shortestLength = computeLineLength(lineIndex, 0.0F, 48000);
 
-    EXPECT_NEAR(computeLineLength(lineIndex, 1.0F, 48000) / defaultLength, 2.0, 0.01);
+    EXPECT_NEAR(computeLineLength(lineIndex, 1.0F, 48000) / shortestLength, 1.74, 0.02);
   }
 }
 

@@ -26,6 +26,18 @@ TEST(Reverb, HasAnEvenEnvelopeFromTheFirstPassIntoTheFeedback) {
   }
 }
 
+TEST(Reverb, HasNoGapInItsEnvelopeAtTheLargestSize) {
+  const Signal response = applyReverb(
+      createImpulse(0.5), {.size = 1.0F, .baseSize = 1.0F, .decaySec = 60.0F, .damping = 0.0F});
+
+  const double meanLevelDb = measureLevelDb(response.sliceLeft(0.15, 0.5));
+  for (int startMs = 20; startMs < 490; startMs += 5) {
+    EXPECT_GT(measureLevelDb(response.sliceLeft(startMs / 1000.0, (startMs + 10) / 1000.0)),
+              meanLevelDb - 2.5)
+        << "startMs " << startMs;
+  }
+}
+
 TEST(Reverb, HoldsItsLevelWhileFrozen) {
   const Signal output = applyReverb(createNoise(0.5, 5.5), {.damping = 0.0F}, 0.5);
 

@@ -9,14 +9,14 @@
 namespace braidlight::test {
 namespace {
 
-constexpr TapLayout kLayout = {{{0, 10, 1},
-                                {0, 20, 1},
-                                {0, 30, 1},
-                                {0, 40, 1},
-                                {0, 50, 1},
-                                {0, 60, 1},
-                                {0, 70, 1},
-                                {0, 110, 1}}};
+constexpr TapDefinitions kTaps = {{{0, 10, 1},
+                                   {0, 20, 1},
+                                   {0, 30, 1},
+                                   {0, 40, 1},
+                                   {0, 50, 1},
+                                   {0, 60, 1},
+                                   {0, 70, 1},
+                                   {0, 110, 1}}};
 
 /// Reads a line in which each sample holds its own frame index.
 class TapBankTest : public testing::Test {
@@ -43,7 +43,7 @@ class TapBankTest : public testing::Test {
   }
 
  private:
-  TapBank taps_{kSampleRate, kLayout, 0.5F};
+  TapBank taps_{kSampleRate, {2.5F, kTaps}, 0.5F};
   DelayLine<1> line_{taps_.getMaxAgeSampleCount()};
   float blockStartFrame_ = 0.0F;
 };
