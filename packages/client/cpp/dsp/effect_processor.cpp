@@ -35,7 +35,7 @@ double EffectProcessor::computeTailSec(const EffectParameters& longest) {
 
 void EffectProcessor::reset() {
   wetPath_.reset();
-  wetBlock_ = {};
+  wetBlock_ = &kSilentBlock;
   frameIndex_ = 0;
   mix_.reset();
   areGainsSettled_ = false;
@@ -52,9 +52,9 @@ void EffectProcessor::process(const float* inputLeft, const float* inputRight, f
   // Both inputs are copied before either output is written, so the buffers may overlap.
   copyFiniteSamples(inputLeft, &inputBlock_.left[frameIndex_], frameCount);
   copyFiniteSamples(inputRight, &inputBlock_.right[frameIndex_], frameCount);
-  writeOutput(inputBlock_.left, wetBlock_.left, outputLeft, frameCount);
+  writeOutput(inputBlock_.left, wetBlock_->left, outputLeft, frameCount);
   if (outputRight != nullptr) {
-    writeOutput(inputBlock_.right, wetBlock_.right, outputRight, frameCount);
+    writeOutput(inputBlock_.right, wetBlock_->right, outputRight, frameCount);
   }
   frameIndex_ += frameCount;
   if (frameIndex_ == kBlockFrameCount) {
@@ -98,9 +98,9 @@ void EffectProcessor::renderWetBlock() {
   // Bypass stops the wet path and drops its tail, unless Freeze is holding one.
   if (parameters_.isBypassed && areGainsSettled_ && !parameters_.isFrozen) {
     wetPath_.restart();
-    wetBlock_ = {};
+    wetBlock_ = &kSilentBlock;
   } else {
-    wetPath_.process(inputBlock_, parameters_, wetBlock_);
+    wetBlock_ = &wetPath_.process(inputBlock_, parameters_);
   }
 }
 

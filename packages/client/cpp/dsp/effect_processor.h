@@ -13,6 +13,9 @@ class EffectProcessor {
   /// Allocates all memory. Not on the render thread.
   explicit EffectProcessor(double sampleRate);
 
+  EffectProcessor(const EffectProcessor&) = delete;
+  EffectProcessor& operator=(const EffectProcessor&) = delete;
+
   /// Returns how long output can continue after the input ends, given the longest Decay, Pre-delay
   /// and grain settings that modulation can reach. Any thread.
   static double computeTailSec(const EffectParameters& longest);
@@ -51,7 +54,7 @@ class EffectProcessor {
 
   /// The FIFO: input collects in `inputBlock_` while the previous block's `wetBlock_` plays.
   StereoBlock inputBlock_{};
-  StereoBlock wetBlock_{};
+  const StereoBlock* wetBlock_ = &kSilentBlock;
   int frameIndex_ = 0;
 
   SmoothedValue mix_;

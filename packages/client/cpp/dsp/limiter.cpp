@@ -26,24 +26,25 @@ Limiter::Limiter(double sampleRate)
           std::pow(10.0, kReleaseDbPerSec / 20.0 * kBlockFrameCount / sampleRate))) {}
 
 void Limiter::reset() {
-  delayedBlock_ = {};
+  blocks_ = {};
   delayedPeak_ = 0.0F;
   outputPeak_ = 0.0F;
   gain_ = 1.0F;
   blocksUntilRelease_ = 0;
 }
 
-void Limiter::process(StereoBlock& block) {
-  const float inputPeak = measurePeak(block);
-  block.left.swap(delayedBlock_.left);
-  block.right.swap(delayedBlock_.right);
+StereoBlock& Limiter::process() {
+  const float inputPeak = measurePeak(getInputBlock());
+  inputIndex_ = 1 - inputIndex_;
+  StereoBlock& delayedBlock = blocks_[inputIndex_];
 
   // Both ends of the ramp are low enough for the delayed block, so every gain between them is.
   const float nextGain = computeNextGain(std::max(inputPeak, delayedPeak_));
-  applyGain(block, Ramp::createBetween(gain_, nextGain));
+  applyGain(delayedBlock, Ramp::createBetween(gain_, nextGain));
   outputPeak_ = delayedPeak_ * std::max(gain_, nextGain);
   delayedPeak_ = inputPeak;
   gain_ = nextGain;
+  return delayedBlock;
 }
 
 float Limiter::computeNextGain(float peak) {

@@ -1,5 +1,7 @@
 #pragma once
 
+#include <array>
+
 #include "dsp/audio_block.h"
 
 namespace braidlight {
@@ -13,7 +15,12 @@ class Limiter {
   explicit Limiter(double sampleRate);
 
   void reset();
-  void process(StereoBlock& block);
+
+  /// Returns the storage to fill before `process`.
+  [[nodiscard]] StereoBlock& getInputBlock() { return blocks_[inputIndex_]; }
+
+  /// Returns the previous input block, limited. It is the storage of the next input block.
+  StereoBlock& process();
 
   /// Returns the peak magnitude of the latest output block.
   [[nodiscard]] float getOutputPeak() const { return outputPeak_; }
@@ -24,7 +31,9 @@ class Limiter {
   int holdBlockCount_;
   float releaseFactor_;
 
-  StereoBlock delayedBlock_{};
+  /// The input and the delayed block exchange roles, so the delay copies nothing.
+  std::array<StereoBlock, 2> blocks_{};
+  int inputIndex_ = 0;
   float delayedPeak_ = 0.0F;
   float outputPeak_ = 0.0F;
   float gain_ = 1.0F;

@@ -1,7 +1,5 @@
 #include "dsp/pre_delay.h"
 
-#include <cstring>
-
 #include "dsp/crossfade.h"
 #include "dsp/room.h"
 
@@ -18,21 +16,20 @@ void PreDelay::reset() {
   hasDelay_ = false;
 }
 
-void PreDelay::process(StereoBlock& block, float delayMs) {
+StereoSpan PreDelay::process(const StereoBlock& input, float delayMs) {
   if (!hasDelay_ || (delayMs != delayMs_ && !crossfade_.isRamping())) {
     setDelay(delayMs);
   }
-  history_.write(block);
+  history_.write(input);
   const StereoSpan delayed = history_.read(ageSampleCount_);
-  if (crossfade_.isRamping()) {
-    const StereoSpan previous = history_.read(previousAgeSampleCount_);
-    const Ramp position = crossfade_.advanceBlock();
-    crossfadeLinearly(previous.left, delayed.left, position, block.left);
-    crossfadeLinearly(previous.right, delayed.right, position, block.right);
-  } else {
-    std::memcpy(block.left.data(), delayed.left, sizeof(MonoBlock));
-    std::memcpy(block.right.data(), delayed.right, sizeof(MonoBlock));
+  if (!crossfade_.isRamping()) {
+    return delayed;
   }
+  const StereoSpan previous = history_.read(previousAgeSampleCount_);
+  const Ramp position = crossfade_.advanceBlock();
+  crossfadeLinearly(previous.left, delayed.left, position, crossfadeBlock_.left);
+  crossfadeLinearly(previous.right, delayed.right, position, crossfadeBlock_.right);
+  return {crossfadeBlock_.left.data(), crossfadeBlock_.right.data()};
 }
 
 void PreDelay::setDelay(float delayMs) {

@@ -16,7 +16,9 @@ class PreDelay {
   explicit PreDelay(double sampleRate);
 
   void reset();
-  void process(StereoBlock& block, float delayMs);
+
+  /// Returns `input` delayed by `delayMs`. The span is valid until the next call.
+  StereoSpan process(const StereoBlock& input, float delayMs);
 
  private:
   void setDelay(float delayMs);
@@ -24,6 +26,7 @@ class PreDelay {
   double sampleRate_;
   StereoHistory history_;
   SmoothedValue crossfade_;
+  StereoBlock crossfadeBlock_{};
   bool hasDelay_ = false;
   float delayMs_ = 0.0F;
   int ageSampleCount_ = 0;

@@ -27,6 +27,7 @@ void removeOverloads(MonoBlock& block) {
 
 WetPath::WetPath(double sampleRate, int fifoFrameCount)
     : preDelay_(sampleRate),
+      dcBlocker_(sampleRate),
       ghostLayer_(sampleRate),
       reverb_(sampleRate, fifoFrameCount + Limiter::kLatencyFrameCount),
       granularStage_(sampleRate),
@@ -50,45 +51,44 @@ void WetPath::restart() {
   inputGain_.startFadeIn();
 }
 
-void WetPath::process(StereoBlock& source, const EffectParameters& parameters,
-                      StereoBlock& output) {
+const StereoBlock& WetPath::process(StereoBlock& source, const EffectParameters& parameters) {
   const DenormalGuard denormalGuard;
+  if (outputGain_.isSettledAt(0.0F)) {
+    restart();
+  }
   const float inputPeak = measurePeak(source);
   if (inputPeak > kMaxInputLevel) {
     removeOverloads(source.left);
     removeOverloads(source.right);
   }
   applyGain(source, inputGain_.advanceEasedBlock());
+  const Ramp outputGain = outputGain_.advanceEasedBlock();
 
   if (inputPeak > kSilenceLevel || limiter_.getOutputPeak() > kSilenceLevel) {
     blocksUntilIdle_ = idleTimeoutBlockCount_;
   }
-  if (blocksUntilIdle_ > 1) {
-    --blocksUntilIdle_;
-    processStages(source, parameters, output);
-  } else {
+  if (blocksUntilIdle_ <= 1) {
     enterIdle();
-    output = {};
+    return kSilentBlock;
   }
-
-  applyGain(output, outputGain_.advanceEasedBlock());
-  if (outputGain_.isSettledAt(0.0F)) {
-    restart();
-  }
+  --blocksUntilIdle_;
+  StereoBlock& output = processStages(source, parameters);
+  applyGain(output, outputGain);
+  return output;
 }
 
-void WetPath::processStages(StereoBlock& source, const EffectParameters& parameters,
-                            StereoBlock& output) {
-  preDelay_.process(source, parameters.predelayMs);
+StereoBlock& WetPath::processStages(StereoBlock& source, const EffectParameters& parameters) {
+  dcBlocker_.process(preDelay_.process(source, parameters.predelayMs), source);
   ghostLayer_.process(source, parameters.ghostAmount, parameters.ghostSemitones);
   sourceGain_.setTarget(parameters.isFrozen ? 0.0F : 1.0F);
   applyGain(source, sourceGain_.advanceEasedBlock());
 
+  StereoBlock& output = limiter_.getInputBlock();
   reverb_.process(source, parameters, output);
   granularStage_.process(source, output, parameters.grainAmount, parameters.touchX,
                          parameters.touchY);
   cutFilters_.process(output, parameters.lowCutHz, parameters.highCutHz);
-  limiter_.process(output);
+  return limiter_.process();
 }
 
 void WetPath::enterIdle() {
@@ -97,6 +97,7 @@ void WetPath::enterIdle() {
   }
   blocksUntilIdle_ = 0;
   preDelay_.reset();
+  dcBlocker_.reset();
   ghostLayer_.reset();
   sourceGain_.reset();
   reverb_.reset();

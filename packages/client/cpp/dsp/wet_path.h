@@ -2,6 +2,7 @@
 
 #include "dsp/audio_block.h"
 #include "dsp/cut_filters.h"
+#include "dsp/dc_blocker.h"
 #include "dsp/effect_parameters.h"
 #include "dsp/ghost_layer.h"
 #include "dsp/granular_stage.h"
@@ -29,17 +30,19 @@ class WetPath {
   /// Fades the output out, then restarts.
   void clearTail() { outputGain_.setTarget(0.0F); }
 
-  /// `source` must be finite, and is overwritten.
-  void process(StereoBlock& source, const EffectParameters& parameters, StereoBlock& output);
+  /// Returns the wet block, which is valid until the next call. `source` must be finite, and is
+  /// overwritten.
+  const StereoBlock& process(StereoBlock& source, const EffectParameters& parameters);
 
   /// Returns the peak magnitude of the latest output block.
   [[nodiscard]] float getLevel() const { return limiter_.getOutputPeak() * outputGain_.getValue(); }
 
  private:
-  void processStages(StereoBlock& source, const EffectParameters& parameters, StereoBlock& output);
+  StereoBlock& processStages(StereoBlock& source, const EffectParameters& parameters);
   void enterIdle();
 
   PreDelay preDelay_;
+  DcBlocker dcBlocker_;
   GhostLayer ghostLayer_;
   Reverb reverb_;
   GranularStage granularStage_;

@@ -9,7 +9,10 @@ namespace {
 
 Signal applyLimiter(const Signal& input) {
   Limiter limiter(kSampleRate);
-  return processSignal(input, [&](StereoBlock& block, double) { limiter.process(block); });
+  return processSignal(input, [&](StereoBlock& block, double) {
+    limiter.getInputBlock() = block;
+    block = limiter.process();
+  });
 }
 
 /// Returns a constant 0.5 with one sample of +20 dBFS on the right, on the first frame of a block.

@@ -11,7 +11,9 @@ namespace {
 Signal applyPreDelay(const Signal& input, float firstMs, float secondMs) {
   PreDelay preDelay(kSampleRate);
   return processSignal(input, [&](StereoBlock& block, double timeSec) {
-    preDelay.process(block, timeSec < 0.5 ? firstMs : secondMs);
+    const StereoSpan delayed = preDelay.process(block, timeSec < 0.5 ? firstMs : secondMs);
+    std::copy_n(delayed.left, kBlockFrameCount, block.left.begin());
+    std::copy_n(delayed.right, kBlockFrameCount, block.right.begin());
   });
 }
 

@@ -9,10 +9,8 @@ namespace {
 
 Signal applyWetPath(WetPath& wetPath, const Signal& input,
                     const EffectParameters& parameters = {}) {
-  return processSignal(input, [&](StereoBlock& block, double) {
-    StereoBlock source = block;
-    wetPath.process(source, parameters, block);
-  });
+  return processSignal(
+      input, [&](StereoBlock& block, double) { block = wetPath.process(block, parameters); });
 }
 
 TEST(WetPath, RespondsLikeANewInstanceAfterGoingIdle) {
@@ -28,6 +26,15 @@ TEST(WetPath, IgnoresASampleAbove30Dbfs) {
   input.left[10] = 33.0F;
 
   EXPECT_EQ(measurePeak(applyWetPath(wetPath, input).left), 0.0F);
+}
+
+TEST(WetPath, KeepsAnInputOffsetOutOfTheGrains) {
+  WetPath wetPath(kSampleRate, 0);
+
+  const Signal output =
+      applyWetPath(wetPath, createConstant(0.1, 1.5), {.decaySec = 0.2F, .grainAmount = 1.0F});
+
+  EXPECT_LT(measurePeak(output.sliceLeft(1.0, 1.5)), 1e-4F);
 }
 
 TEST(WetPath, IsSilent20MsAfterClearTail) {
