@@ -1,3 +1,4 @@
+import { measureMidT30Sec } from '../../../test/audio/decay';
 import { measureWindowLevelsDb } from '../../../test/audio/levels';
 import {
   REFERENCE_SETTINGS,
@@ -53,5 +54,17 @@ describe.each<[string, Settings, RenderOptions]>([
     const levelsDb = measureWindowLevelsDb(sliceSignal(response, 0.1), 0.05);
     const decaySec = (0.05 * -60) / computeSlope(levelsDb);
     expect(computeRelativeError(decaySec, 2)).toBeLessThanOrEqual(0.1);
+  });
+
+  it('acceptance check 6: the whole output has a mid T30 of 2 s at Decay 2 s', () => {
+    const response = renderEffect(
+      createImpulse(2.5),
+      { ...settings, decaySec: 2 },
+      options
+    );
+
+    expect(
+      computeRelativeError(measureMidT30Sec(response), 2)
+    ).toBeLessThanOrEqual(0.1);
   });
 });
