@@ -6,6 +6,7 @@ import {
   readMidiMappings,
   writeMidiMappings
 } from '../data/midiMappingStorage';
+import { subscribeToStoreChanges } from '../data/storeChanges';
 import { useAudioUnitConnection } from './AudioUnitContext';
 import { useIsViewVisible } from './useAudioUnitState';
 
@@ -20,8 +21,8 @@ interface MidiMappings {
 }
 
 /**
- * Another view or another host's process can change the stored mappings, so they are read
- * whenever the view appears and before each update.
+ * Another view reports its changes to the stored mappings. Another host's process does not, so they
+ * are also read whenever the view appears and before each update.
  */
 export function useMidiMappings(): MidiMappings {
   const { keyValueStorage } = useCommonServices();
@@ -51,9 +52,11 @@ export function useMidiMappings(): MidiMappings {
   );
 
   useEffect(() => {
-    if (isVisible) {
-      reloadMappings();
+    if (!isVisible) {
+      return undefined;
     }
+    reloadMappings();
+    return subscribeToStoreChanges('midiMappings', reloadMappings);
   }, [isVisible, reloadMappings]);
 
   return { mappings, reloadMappings, updateMappings };

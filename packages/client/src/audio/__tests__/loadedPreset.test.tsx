@@ -91,6 +91,22 @@ describe('the loaded preset', () => {
     expect(instance.getSnapshot()?.baseValues).toEqual(baseValues);
   });
 
+  it('keeps its name when the store cannot be listed', async () => {
+    const { instance, services } = await renderPlugin();
+    jest
+      .spyOn(services.fileSystem, 'listFiles')
+      .mockRejectedValue(new Error('EIO'));
+
+    instance.setLoadedPreset({
+      ...instance.getLoadedPreset()!,
+      id: services.createUuid(),
+      name: 'Hall Drift'
+    });
+    await advanceFrames();
+
+    expectTitle('Hall Drift');
+  });
+
   it('keeps its name when it was saved after the view listed the presets', async () => {
     const { instance, store } = await renderPresetsSheet();
     const loadedPreset = instance.getLoadedPreset()!;
@@ -114,6 +130,14 @@ describe('the visual mode', () => {
     await pressButton('Next preset');
 
     expect(screen.getByLabelText('Visuals: Still')).toBeOnTheScreen();
+  });
+
+  it('is set in the instance, which the host and presets save', async () => {
+    const { instance } = await renderPlugin();
+
+    await pressButton('Visuals: Expressive');
+
+    expect(instance.getSnapshot()?.visualModeIndex).toBe(1);
   });
 
   it("follows an instance that is calmer than the user's setting", async () => {

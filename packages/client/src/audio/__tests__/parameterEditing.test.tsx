@@ -16,9 +16,12 @@ import {
   renderPlugin,
   SMALLEST_SIZE
 } from '../../../test/renderPlugin';
+import { AudioUnitStore } from '../AudioUnitStore';
+import { createLiveValues } from '../liveValues';
 
 installFakeFrames();
 
+const MIX_ADDRESS = 0;
 /** Turns a knob up by a quarter of its range. */
 const QUARTER_TURN = { translationY: -50 };
 
@@ -50,6 +53,19 @@ describe('a drag', () => {
     await automateParameter(instance, 'mix', 0.9);
 
     expect(getReadout('mix')).toBe('55 %');
+  });
+
+  it('keeps the position of a UI thread that is ahead of JavaScript', () => {
+    const instance = createUntitledInstance();
+    const store = new AudioUnitStore(instance, instance.getSnapshot()!);
+    const position = createLiveValues(store).basePositions.mix;
+    store.beginGesture(MIX_ADDRESS);
+    position.set(0.9);
+
+    store.setParameter(MIX_ADDRESS, 0.6);
+    store.refreshState();
+
+    expect(position.get()).toBe(0.9);
   });
 
   it('ends on its own value after the host wrote another', async () => {

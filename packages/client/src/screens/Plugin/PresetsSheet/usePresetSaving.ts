@@ -17,7 +17,7 @@ interface PresetSaving {
 export function usePresetSaving(): PresetSaving {
   const { t } = useTranslation();
   const { showNamePrompt } = useDialogs();
-  const { store, userPresets, reloadPresets } = usePresetLibrary();
+  const { store, userPresets } = usePresetLibrary();
   const { loadedPreset, isModified, getCurrentContent, markPresetSaved } =
     useLoadedPreset();
 
@@ -27,7 +27,6 @@ export function usePresetSaving(): PresetSaving {
       initialName: loadedPreset?.name ?? t('presetsSheet.defaultName'),
       onSubmit: async (name) => {
         markPresetSaved(await store.save(name, getCurrentContent()));
-        await reloadPresets();
       }
     });
   }

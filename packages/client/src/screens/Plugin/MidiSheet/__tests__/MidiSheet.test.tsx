@@ -1,3 +1,4 @@
+import { serializeMidiMappings } from '@braidlight/logic';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../../test/fakeServices';
@@ -8,7 +9,9 @@ import {
   MIX_MAPPING,
   renderMidiSheet
 } from '../../../../../test/midiSheet';
+import { getSheet } from '../../../../../test/presetsSheet';
 import {
+  getAnimatedText,
   getParameter,
   openSheet,
   pressButton,
@@ -68,6 +71,19 @@ describe('a mapping', () => {
     expect(getParameter(instance, 'mix')).toBe(expectedMix);
   });
 
+  it('returns a limit to its stored value after a failed save', async () => {
+    const { storage } = await renderMixDetails();
+    storage.isReadOnly = true;
+
+    await dragSlider('slider-min', 25);
+    await pressButton('OK');
+
+    const readouts = getSheet().getAllByTestId('readout-mix', {
+      includeHiddenElements: true
+    });
+    expect(readouts.map(getAnimatedText)).toEqual(['0 %', '100 %']);
+  });
+
   it('responds on the chosen channel', async () => {
     const { instance, sendControlChange } = await renderMixDetails();
     await pressButton('Channel, 1');
@@ -109,9 +125,12 @@ describe('a mapping', () => {
 });
 
 describe('the stored mappings', () => {
-  it('keep what another view added since the sheet opened', async () => {
+  it('keep what another process added since the sheet opened', async () => {
     const { storage } = await renderMidiSheet([MIX_MAPPING]);
-    writeMidiMappings(storage, [MIX_MAPPING, DAMPING_MAPPING]);
+    storage.setString(
+      'midiMappings',
+      serializeMidiMappings([MIX_MAPPING, DAMPING_MAPPING])
+    );
 
     await pressButton('Clear Mix mapping');
 

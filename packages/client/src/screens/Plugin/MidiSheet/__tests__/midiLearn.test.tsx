@@ -67,13 +67,13 @@ describe('Learn', () => {
     expect(readMidiMappings(storage)).toEqual([]);
   });
 
-  it('counts down the seconds', async () => {
+  it('counts down to its last second', async () => {
     await renderMidiSheet();
     await pressButton('Learn Size');
 
-    await advanceTime(1000);
+    await advanceTime(9800);
 
-    expect(screen.getByText('Move a control… 9')).toBeOnTheScreen();
+    expect(screen.getByText('Move a control… 1')).toBeOnTheScreen();
   });
 
   it('times out after 10 s', async () => {
