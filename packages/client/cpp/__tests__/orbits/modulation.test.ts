@@ -1,7 +1,11 @@
 import { clamp, PARAM_KEYS } from '@braidlight/logic';
 
 import { applySettings } from '../../../test/audio/render';
-import { createWhiteNoise } from '../../../test/audio/signals';
+import {
+  appendSilence,
+  createSilence,
+  createWhiteNoise
+} from '../../../test/audio/signals';
 import {
   areBitIdentical,
   createInstance,
@@ -161,4 +165,26 @@ it('turning an Orbit off returns the sound to the base value', () => {
   renderSignal(instance, input);
 
   expect(areBitIdentical(renderSignal(instance, input), input)).toBe(true);
+});
+
+it('an Orbit on Size has no lasting effect on a ringing tail', () => {
+  const [tail, expectedTail] = [true, false].map((orbit1Enabled) => {
+    const instance = createInstance({ mix: 1, decaySec: 20 });
+    renderSignal(instance, appendSilence(createWhiteNoise(0.25), 1));
+    applySettings(instance, {
+      ...ORBIT_1,
+      orbit1Target: 'size',
+      orbit1Enabled
+    });
+    renderSignal(instance, createSilence(1));
+    applySettings(instance, { orbit1Enabled: false });
+    renderSignal(instance, createSilence(1));
+    return renderSignal(instance, createSilence(0.25)).left;
+  });
+
+  const errors = tail!.map((sample, index) =>
+    Math.abs(sample - expectedTail![index]!)
+  );
+
+  expect(Math.max(...errors)).toBeLessThan(1e-5);
 });

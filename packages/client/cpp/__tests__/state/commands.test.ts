@@ -1,7 +1,7 @@
 import type { ParameterKey } from '@braidlight/logic';
 
-import { createSine } from '../../../test/audio/signals';
 import { measurePeak } from '../../../test/audio/levels';
+import { createSilence, createSine } from '../../../test/audio/signals';
 import {
   createInstance,
   getAddress,
@@ -84,6 +84,17 @@ it('wetLevel follows the amplitude of the wet signal', () => {
     1,
     1
   );
+});
+
+it('wetLevel falls slowly enough for a display frame to catch a peak', () => {
+  const instance = createInstance();
+  renderSignal(instance, createSine(200, 1));
+  const { wetLevel } = instance.getSnapshot()!;
+
+  instance.setParameter(getAddress('clearTailTrigger'), 1);
+  renderSignal(instance, createSilence(0.04));
+
+  expect(instance.getSnapshot()!.wetLevel).toBeGreaterThan(0.5 * wetLevel);
 });
 
 it('a destroyed instance ignores a command and has no snapshot', () => {

@@ -1,4 +1,4 @@
-import { convertPresetToValues } from '@braidlight/logic';
+import { convertPresetToValues, VISUAL_MODES } from '@braidlight/logic';
 
 import { createPluginInstance } from '../../../../../dev/addon/createPluginInstance';
 import { FACTORY_PRESETS } from '../../../src/data/factoryPresets';
@@ -41,6 +41,16 @@ describe('factory presets', () => {
     instance.loadFactoryPreset(1);
 
     expect(getBaseValue(instance, 'mix')).toBe(1);
+  });
+
+  it("restore their visual mode when the host's menu loads them", () => {
+    const instance = createInstanceWithPreset();
+
+    instance.loadFactoryPreset(0);
+
+    expect(VISUAL_MODES[instance.getSnapshot()!.visualModeIndex]).toBe(
+      FACTORY_PRESETS[0]!.visualMode
+    );
   });
 
   it.each([-1, 17])('do not include index %d', (index) => {
