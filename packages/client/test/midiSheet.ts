@@ -5,8 +5,7 @@ import { advanceFrames } from './frames';
 import {
   createUntitledInstance,
   openSheet,
-  renderPlugin,
-  SMALLEST_SIZE
+  renderPlugin
 } from './renderPlugin';
 import { writeMidiMappings } from '../src/data/midiMappingStorage';
 
@@ -31,11 +30,7 @@ export async function renderMidiSheet(storedMappings: MidiMapping[] = []) {
   const instance = createUntitledInstance();
   const storage = services.keyValueStorage;
   writeMidiMappings(storage, storedMappings);
-  const { setVisibility } = await renderPlugin({
-    instance,
-    services,
-    size: SMALLEST_SIZE
-  });
+  const { setVisibility } = await renderPlugin({ instance, services });
   await openSheet('MIDI');
 
   async function sendMidi(bytes: number[]) {

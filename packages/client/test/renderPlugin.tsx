@@ -11,8 +11,8 @@ import { advanceFrames, advanceTime } from './frames';
 /** Longer than a sheet's slide. */
 export const SHEET_SLIDE_MS = 300;
 
-const PHONE_SIZE = { width: 390, height: 600 };
-/** Has four knobs on a page, so it is also the quickest to render. */
+export const PHONE_SIZE = { width: 390, height: 600 };
+/** The default, because it has four knobs on a page and is the quickest to render. A sheet fills it. */
 export const SMALLEST_SIZE = { width: 320, height: 240 };
 
 /** Every parameter but `values` is at its default, whatever the first factory preset holds. */
@@ -23,7 +23,7 @@ export function createUntitledInstance(values: ParameterValues = {}) {
 }
 
 /** Gives every rendered plugin view its size, as the host does. */
-export async function layOutPlugin(size = PHONE_SIZE) {
+export async function layOutPlugin(size = SMALLEST_SIZE) {
   const views = screen.getAllByTestId('plugin-view', {
     includeHiddenElements: true
   });
@@ -39,7 +39,7 @@ export async function layOutPlugin(size = PHONE_SIZE) {
 export async function renderPlugin({
   instance = createPluginInstance(),
   services = createFakeServices(),
-  size = PHONE_SIZE
+  size = SMALLEST_SIZE
 } = {}) {
   const pluginServices = { ...services, audioUnit: instance };
   render(<PluginRoot services={pluginServices} isVisible />);

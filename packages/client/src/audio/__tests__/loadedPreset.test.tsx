@@ -21,6 +21,7 @@ installFakeFrames();
 describe('the arrows', () => {
   it('step from the last user preset to the first factory preset', async () => {
     await renderSavedPreset();
+    await pressButton('Close');
 
     await pressButton('Next preset');
 

@@ -13,8 +13,7 @@ import {
   getParameter,
   getReadout,
   pressButton,
-  renderPlugin,
-  SMALLEST_SIZE
+  renderPlugin
 } from '../../../test/renderPlugin';
 import { AudioUnitStore } from '../AudioUnitStore';
 import { createLiveValues } from '../liveValues';
@@ -26,10 +25,7 @@ const MIX_ADDRESS = 0;
 const QUARTER_TURN = { translationY: -50 };
 
 function renderDefaults() {
-  return renderPlugin({
-    instance: createUntitledInstance(),
-    size: SMALLEST_SIZE
-  });
+  return renderPlugin({ instance: createUntitledInstance() });
 }
 
 async function holdMixAt55Percent() {

@@ -1,9 +1,7 @@
-import type { VisualMode } from '@braidlight/logic';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useVisualMode } from '../../../audio/useVisualMode';
 import { Touchable } from '../../../components/Touchable';
 import type { IconName } from '../../../configs/icons';
 import { ORBIT_COLORS, SPACING } from '../../../configs/theme';
@@ -12,12 +10,7 @@ import { PANEL_COLORS } from '../panelColors';
 import { useOrbitTargets } from '../useOrbitTargets';
 import { FreezeButton } from './FreezeButton';
 import { TOOLBAR_TARGET_STYLE, ToolbarItem } from './ToolbarItem';
-
-const VISUAL_MODE_ICONS: Record<VisualMode, IconName> = {
-  expressive: 'sparkles',
-  calm: 'waves',
-  still: 'pause'
-};
+import { VisualsButton } from './VisualsButton';
 
 interface ToolbarProps {
   isFooter: boolean;
@@ -31,8 +24,6 @@ export function Toolbar({
   onToggleSheet
 }: ToolbarProps): ReactElement {
   const { t } = useTranslation();
-  const { visualMode, cycleVisualMode } = useVisualMode();
-  const visualModeLabel = t(`visualModes.${visualMode}`);
   const enabledOrbitIndex = useOrbitTargets().findIndex(
     (target) => target !== null
   );
@@ -66,15 +57,7 @@ export function Toolbar({
       {renderSheetButton('tone', 'slidersHorizontal')}
       {renderSheetButton('orbits', 'orbit', ORBIT_COLORS[enabledOrbitIndex])}
       {renderSheetButton('midi', 'piano')}
-      <Touchable
-        aria-label={t('toolbar.visualsLabel', { mode: visualModeLabel })}
-        onPress={cycleVisualMode}
-        style={TOOLBAR_TARGET_STYLE}>
-        <ToolbarItem
-          icon={VISUAL_MODE_ICONS[visualMode]}
-          label={visualModeLabel}
-        />
-      </Touchable>
+      <VisualsButton />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { formatParameterValue, PARAMETERS_BY_KEY } from '@braidlight/logic';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,7 +26,7 @@ interface FieldLabelsProps {
   isGrainOff: boolean;
 }
 
-export function FieldLabels({
+export const FieldLabels = memo(function FieldLabels({
   sideLength,
   scale,
   isGrainOff
@@ -78,7 +78,7 @@ export function FieldLabels({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   overlay: {

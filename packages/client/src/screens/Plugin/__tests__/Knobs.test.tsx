@@ -7,6 +7,7 @@ import {
   getParameter,
   getReadout,
   layOutPlugin,
+  PHONE_SIZE,
   pressButton,
   renderPlugin,
   SMALLEST_SIZE
@@ -92,6 +93,7 @@ describe('a drag on Mix at 30 %', () => {
 
 it('accumulates movements smaller than one semitone', async () => {
   const { instance } = await renderKnobs();
+  await pressButton('More knobs');
   const { moveFinger } = await startDrag('knob-ghostSemitones');
 
   for (const translationY of [3, 6, 9]) {
@@ -112,9 +114,9 @@ it('restores the default on a double-tap', async () => {
 it('follows host automation', async () => {
   const { instance } = await renderKnobs();
 
-  await automateParameter(instance, 'predelayMs', 120);
+  await automateParameter(instance, 'decaySec', 12);
 
-  expect(getReadout('predelayMs')).toBe('120 ms');
+  expect(getReadout('decaySec')).toBe('12 s');
 });
 
 it('lets VoiceOver adjust a knob', async () => {
@@ -157,7 +159,7 @@ describe('an Orbit on Mix at 50 %', () => {
 
 describe('in the smallest view', () => {
   it('shows the other four knobs on a second page', async () => {
-    await renderPlugin({ size: SMALLEST_SIZE });
+    await renderPlugin();
 
     await pressButton('More knobs');
 
@@ -167,7 +169,7 @@ describe('in the smallest view', () => {
   });
 
   it("ends the host's gesture when a resize removes the dragged knob", async () => {
-    const { instance } = await renderKnobs();
+    const { instance } = await renderPlugin({ size: PHONE_SIZE });
     await startDrag('knob-ghostAmount');
 
     await layOutPlugin(SMALLEST_SIZE);

@@ -10,6 +10,7 @@ import {
   getReadout,
   layOutPlugin,
   openSheet,
+  PHONE_SIZE,
   renderPlugin
 } from '../../../../test/renderPlugin';
 import { PluginRoot } from '../../../app/PluginRoot';
@@ -65,7 +66,7 @@ describe('the main panel', () => {
   );
 
   it('hides from VoiceOver the knobs behind a sheet, but not the field above it', async () => {
-    await renderPlugin();
+    await renderPlugin({ size: PHONE_SIZE });
 
     await openSheet('Tone');
 

@@ -14,7 +14,7 @@ import type { PluginInstance } from '../../../../../../dev/addon/PluginInstance'
 
 const TOP_LEFT = { x: 0, y: 0 };
 const BEYOND_BOTTOM_RIGHT = { x: 1000, y: 1000 };
-const GRAIN_HINT = 'Raise Grain to play the field';
+const GRAIN_HINT = /^Raise Grain/;
 
 installFakeFrames();
 

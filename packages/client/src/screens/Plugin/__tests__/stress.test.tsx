@@ -9,8 +9,7 @@ import {
   layOutPlugin,
   openSheet,
   pressButton,
-  renderPlugin,
-  SMALLEST_SIZE
+  renderPlugin
 } from '../../../../test/renderPlugin';
 import { PluginRoot } from '../../../app/PluginRoot';
 import { FACTORY_PRESETS } from '../../../data/factoryPresets';
@@ -20,8 +19,7 @@ installFakeFrames();
 
 it('shows the last of 200 presets loaded at 20 per second during playback', async () => {
   const { instance } = await renderPlugin({
-    instance: createPlayingInstance(),
-    size: SMALLEST_SIZE
+    instance: createPlayingInstance()
   });
   const nextButton = screen.getByLabelText('Next preset');
 
@@ -36,7 +34,7 @@ it('shows the last of 200 presets loaded at 20 per second during playback', asyn
 
 describe('with storage that refuses writes', () => {
   async function renderReadOnly() {
-    const { services } = await renderPlugin({ size: SMALLEST_SIZE });
+    const { services } = await renderPlugin();
     services.keyValueStorage.isReadOnly = true;
   }
 
@@ -61,7 +59,7 @@ describe('with truncated stored text', () => {
   function renderWithTruncatedValue(storageKey: string) {
     const services = createFakeServices();
     services.keyValueStorage.setString(storageKey, '{"formatVersion":1,"');
-    return renderPlugin({ services, size: SMALLEST_SIZE });
+    return renderPlugin({ services });
   }
 
   it('opens with the default settings', async () => {
@@ -84,7 +82,7 @@ describe('with truncated stored text', () => {
 
 describe('a destroyed instance', () => {
   it('lets a drag finish', async () => {
-    const { instance } = await renderPlugin({ size: SMALLEST_SIZE });
+    const { instance } = await renderPlugin();
     const { moveFinger, endDrag } = await startDrag('knob-mix');
 
     instance.destroy();

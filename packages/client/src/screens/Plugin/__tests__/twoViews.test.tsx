@@ -16,8 +16,7 @@ import {
   createUntitledInstance,
   getAnimatedText,
   getParameter,
-  layOutPlugin,
-  SMALLEST_SIZE
+  layOutPlugin
 } from '../../../../test/renderPlugin';
 import { PluginRoot } from '../../../app/PluginRoot';
 
@@ -38,7 +37,7 @@ async function renderTwoViews() {
       ))}
     </>
   );
-  await layOutPlugin(SMALLEST_SIZE);
+  await layOutPlugin();
   return { instances, store: createMemoryPresetStore(services.fileSystem) };
 }
 

@@ -1,8 +1,4 @@
-import {
-  pressButton,
-  renderPlugin,
-  SMALLEST_SIZE
-} from '../../../../test/renderPlugin';
+import { pressButton, renderPlugin } from '../../../../test/renderPlugin';
 import type { ParameterValues } from '../../../audio/SoundEditor';
 import { createPlayingInstance } from './hostPlayback';
 
@@ -19,10 +15,7 @@ export async function renderInMode(
   modeLabel: string,
   values: ParameterValues = {}
 ) {
-  const view = await renderPlugin({
-    instance: createPlayingInstance(values),
-    size: SMALLEST_SIZE
-  });
+  const view = await renderPlugin({ instance: createPlayingInstance(values) });
   for (const label of VISUAL_MODE_LABELS.slice(
     0,
     VISUAL_MODE_LABELS.indexOf(modeLabel)

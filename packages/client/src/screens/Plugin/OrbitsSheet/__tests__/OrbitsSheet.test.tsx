@@ -9,17 +9,13 @@ import {
   getReadout,
   openSheet,
   pressButton,
-  renderPlugin,
-  SMALLEST_SIZE
+  renderPlugin
 } from '../../../../../test/renderPlugin';
 
 installFakeFrames();
 
 async function renderOrbitsSheet() {
-  const view = await renderPlugin({
-    instance: createUntitledInstance(),
-    size: SMALLEST_SIZE
-  });
+  const view = await renderPlugin({ instance: createUntitledInstance() });
   await openSheet('Orbits');
   return view;
 }

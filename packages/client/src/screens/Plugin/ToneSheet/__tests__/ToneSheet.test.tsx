@@ -59,6 +59,7 @@ describe('the Tone sheet', () => {
     const { instance } = await renderToneSheet();
     await automateParameter(instance, 'mix', 0.875);
     await pressButton('Mix lock');
+    await pressButton('Close');
 
     await pressButton('Next preset');
 
