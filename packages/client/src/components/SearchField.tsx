@@ -12,12 +12,14 @@ interface SearchFieldProps {
   ref?: Ref<TextInput>;
   value: string;
   onChangeText: (text: string) => void;
+  onFocusChange: (isFocused: boolean) => void;
 }
 
 export function SearchField({
   ref,
   value,
-  onChangeText
+  onChangeText,
+  onFocusChange
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -38,6 +40,8 @@ export function SearchField({
         enterKeyHint='search'
         value={value}
         onChangeText={onChangeText}
+        onFocus={() => onFocusChange(true)}
+        onBlur={() => onFocusChange(false)}
         style={styles.input}
       />
       {value !== '' && (

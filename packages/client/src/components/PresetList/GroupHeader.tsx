@@ -7,7 +7,8 @@ import { layoutStyles } from '../../theme/layoutStyles';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
-import { ITEM_HEIGHTS, type GroupName } from './presetListItems';
+import { ITEM_HEIGHTS } from './itemLayouts';
+import type { GroupName } from './presetListItems';
 
 interface GroupHeaderProps {
   groupName: GroupName;

@@ -2,47 +2,44 @@ import type { Preset } from '@braidlight/logic';
 import {
   useCallback,
   useEffect,
+  useRef,
+  useState,
   type ReactElement,
   type ReactNode
 } from 'react';
-import {
-  FlatList,
-  StyleSheet,
-  View,
-  type ListRenderItemInfo
-} from 'react-native';
+import { FlatList, StyleSheet, View, type TextInput } from 'react-native';
 
 import { SPACING } from '../../configs/theme';
 import { usePresetLibrary } from '../../data/PresetLibraryProvider';
-import { useSettings } from '../../data/SettingsProvider';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { SearchField } from '../SearchField';
-import { GroupHeader } from './GroupHeader';
 import {
   ListingErrorNotice,
   NoMatchMessage,
   UnreadableFilesMessage
 } from './ListMessages';
 import type { PresetListItem } from './presetListItems';
-import { PresetRow } from './PresetRow';
 import type { PresetActionOptions } from './usePresetActions';
+import { usePresetItemRenderer } from './usePresetItemRenderer';
 import { usePresetListItems } from './usePresetListItems';
 import { SEARCH_BAR_HEIGHT, usePresetListLayout } from './usePresetListLayout';
 import { usePresetMenu } from './usePresetMenu';
-import { UserGroupPlaceholder } from './UserGroupPlaceholder';
 
-/** Fills the tallest iPad screen. */
-const INITIAL_ITEM_COUNT = 22;
-/** In viewport heights. A search keystroke replaces every mounted row, so the default of 21 is too many. */
-const WINDOW_SIZE = 5;
+/** The initial rows fill the tallest iPad screen. `windowSize` is in viewport heights. */
+const BROWSING_WINDOW = { initialNumToRender: 22, windowSize: 7 };
+/** A keystroke updates every mounted row, so only the visible ones are mounted. */
+const TYPING_WINDOW = { initialNumToRender: 8, windowSize: 1 };
+
+/** Rows have no state, so keys by index let a search update the mounted views instead of replacing them. */
+function getItemKey(_item: PresetListItem, index: number): string {
+  return String(index);
+}
 
 interface PresetListProps extends PresetActionOptions {
-  /** The row that is marked, and at which the list opens. */
+  /** The row that is marked, and scrolled into view. */
   loadedPresetId?: string | null;
   /** The presets are listed again whenever this turns true. */
   isVisible?: boolean;
-  /** Scrolls with the rows. */
-  header?: ReactNode;
   footer?: ReactNode;
   onSelectPreset: (preset: Preset) => void;
 }
@@ -51,23 +48,16 @@ interface PresetListProps extends PresetActionOptions {
 export function PresetList({
   loadedPresetId = null,
   isVisible = true,
-  header,
   footer,
   onSelectPreset,
   onOverwritePreset
 }: PresetListProps): ReactElement {
   const { reloadPresets } = usePresetLibrary();
-  const { lastPresetId } = useSettings().settings;
+  const searchRef = useRef<TextInput>(null);
+  const [isTyping, setIsTyping] = useState(false);
   const { items, query, appliedQuery, changeQuery, toggleGroup } =
     usePresetListItems();
-  const {
-    listRef,
-    searchRef,
-    isSearchPinned,
-    getItemLayout,
-    measureViewport,
-    measureHeader
-  } = usePresetListLayout(items, loadedPresetId);
+  const layout = usePresetListLayout(items, loadedPresetId, isTyping);
   const showPresetMenu = usePresetMenu({ onOverwritePreset });
 
   useEffect(() => {
@@ -82,38 +72,15 @@ export function PresetList({
       searchRef.current?.blur();
       showPresetMenu(preset);
     },
-    [searchRef, showPresetMenu]
+    [showPresetMenu]
   );
-
-  function renderItem({
-    item
-  }: ListRenderItemInfo<PresetListItem>): ReactElement {
-    switch (item.kind) {
-      case 'header':
-        return (
-          <GroupHeader
-            groupName={item.groupName}
-            presetCount={item.presetCount}
-            isExpanded={item.isExpanded}
-            onToggle={toggleGroup}
-          />
-        );
-      case 'preset':
-        return (
-          <PresetRow
-            preset={item.preset}
-            isFirst={item.isFirst}
-            isLast={item.isLast}
-            isLoaded={item.preset.id === loadedPresetId}
-            isLastUsed={item.preset.id === lastPresetId}
-            onSelect={onSelectPreset}
-            onOpenMenu={openMenu}
-          />
-        );
-      case 'placeholder':
-        return <UserGroupPlaceholder />;
-    }
-  }
+  const renderItem = usePresetItemRenderer({
+    items,
+    loadedPresetId,
+    toggleGroup,
+    selectPreset: onSelectPreset,
+    openMenu
+  });
 
   const searchBar = (
     <View style={styles.searchBar}>
@@ -122,8 +89,9 @@ export function PresetList({
         value={query}
         onChangeText={(text) => {
           changeQuery(text);
-          listRef.current?.scrollToOffset({ offset: 0, animated: false });
+          layout.scrollToOffset(0);
         }}
+        onFocusChange={setIsTyping}
       />
     </View>
   );
@@ -131,29 +99,27 @@ export function PresetList({
   return (
     <View
       testID='preset-list-viewport'
-      onLayout={measureViewport}
+      onLayout={layout.measureViewport}
       style={layoutStyles.fill}>
-      {isSearchPinned && (
+      {layout.isSearchPinned && (
         <View style={layoutStyles.readableColumn}>{searchBar}</View>
       )}
       <FlatList
-        ref={listRef}
+        {...layout.listProps}
+        {...(isTyping ? TYPING_WINDOW : BROWSING_WINDOW)}
         data={items}
+        keyExtractor={getItemKey}
         renderItem={renderItem}
-        getItemLayout={getItemLayout}
-        initialNumToRender={INITIAL_ITEM_COUNT}
-        windowSize={WINDOW_SIZE}
         keyboardShouldPersistTaps='handled'
         onScrollBeginDrag={() => searchRef.current?.blur()}
         contentContainerStyle={[layoutStyles.readableColumn, styles.content]}
         ListHeaderComponent={
           <>
-            {!isSearchPinned && searchBar}
+            {!layout.isSearchPinned && searchBar}
             <View
               testID='preset-list-header'
-              onLayout={measureHeader}
+              onLayout={layout.measureHeader}
               style={styles.header}>
-              {header}
               <ListingErrorNotice />
             </View>
           </>

@@ -10,7 +10,7 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Touchable } from '../Touchable';
 import { DecayGraph } from './DecayGraph';
-import { ITEM_HEIGHTS } from './presetListItems';
+import { ITEM_HEIGHTS } from './itemLayouts';
 import { summarizePreset } from './presetSummary';
 
 interface PresetRowProps {

@@ -7,7 +7,7 @@ import { usePresetLibrary } from '../../data/PresetLibraryProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { ITEM_HEIGHTS } from './presetListItems';
+import { ITEM_HEIGHTS } from './itemLayouts';
 
 /** Fills the User group while it has no rows. */
 export function UserGroupPlaceholder(): ReactElement {

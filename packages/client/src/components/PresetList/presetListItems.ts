@@ -7,40 +7,41 @@ import {
 
 export type GroupName = 'user' | FactoryCollectionName;
 
-export interface PresetGroup {
-  name: GroupName;
-  entries: readonly { preset: Preset; searchKey: string }[];
+interface PresetItem {
+  kind: 'preset';
+  preset: Preset;
+  searchKey: string;
 }
 
-export type PresetListItem = { key: string } & (
+interface PresetGroup {
+  name: GroupName;
+  items: readonly PresetItem[];
+}
+
+export type PresetListItem =
+  | PresetItem
   | {
       kind: 'header';
       groupName: GroupName;
       presetCount: number;
       isExpanded: boolean;
     }
-  | { kind: 'preset'; preset: Preset; isFirst: boolean; isLast: boolean }
-  | { kind: 'placeholder' }
-);
+  | { kind: 'placeholder' };
 
-/** In points, with unscaled text. */
-export const ITEM_HEIGHTS = {
-  header: 48,
-  preset: 56,
-  placeholder: 76
-} as const satisfies Record<PresetListItem['kind'], number>;
+const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f'\u2018\u2019]/g;
 
-const DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
-
-/** Drops case and diacritics, so that "cafe" matches "Café". */
+/** Drops case, diacritics and apostrophes, which the iOS keyboard types curly: "cafe" matches "Café". */
 function createSearchKey(text: string): string {
-  return normalizeName(text).normalize('NFD').replace(DIACRITIC_PATTERN, '');
+  return normalizeName(text)
+    .normalize('NFD')
+    .replace(IGNORED_CHARACTER_PATTERN, '');
 }
 
 function createGroup(name: GroupName, presets: readonly Preset[]): PresetGroup {
   return {
     name,
-    entries: presets.map((preset) => ({
+    items: presets.map((preset) => ({
+      kind: 'preset',
       preset,
       searchKey: createSearchKey(preset.name)
     }))
@@ -68,58 +69,30 @@ export function filterPresetGroups(
     return groups;
   }
   return groups
-    .map(({ name, entries }) => ({
+    .map(({ name, items }) => ({
       name,
-      entries: entries.filter(({ searchKey }) => searchKey.includes(queryKey))
+      items: items.filter(({ searchKey }) => searchKey.includes(queryKey))
     }))
-    .filter(({ entries }) => entries.length > 0);
-}
-
-function createRowItems({ name, entries }: PresetGroup): PresetListItem[] {
-  if (entries.length === 0) {
-    return [{ kind: 'placeholder', key: `${name}-placeholder` }];
-  }
-  return entries.map(({ preset }, index) => ({
-    kind: 'preset',
-    key: preset.id,
-    preset,
-    isFirst: index === 0,
-    isLast: index === entries.length - 1
-  }));
+    .filter(({ items }) => items.length > 0);
 }
 
 export function flattenPresetGroups(
   groups: readonly PresetGroup[],
   collapsedGroupNames: readonly GroupName[]
 ): PresetListItem[] {
-  return groups.flatMap((group) => {
-    const isExpanded = !collapsedGroupNames.includes(group.name);
+  return groups.flatMap(({ name, items }): PresetListItem[] => {
+    const isExpanded = !collapsedGroupNames.includes(name);
     const header: PresetListItem = {
       kind: 'header',
-      key: group.name,
-      groupName: group.name,
-      presetCount: group.entries.length,
+      groupName: name,
+      presetCount: items.length,
       isExpanded
     };
-    return isExpanded ? [header, ...createRowItems(group)] : [header];
-  });
-}
-
-interface ItemLayout {
-  index: number;
-  offset: number;
-  length: number;
-}
-
-/** `startOffset` is the height of everything above the first item. */
-export function computeItemLayouts(
-  items: readonly PresetListItem[],
-  startOffset: number
-): ItemLayout[] {
-  let nextOffset = startOffset;
-  return items.map(({ kind }, index) => {
-    const layout = { index, offset: nextOffset, length: ITEM_HEIGHTS[kind] };
-    nextOffset += layout.length;
-    return layout;
+    if (!isExpanded) {
+      return [header];
+    }
+    return items.length > 0
+      ? [header, ...items]
+      : [header, { kind: 'placeholder' }];
   });
 }

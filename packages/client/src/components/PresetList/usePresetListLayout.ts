@@ -1,18 +1,21 @@
-import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
-import type {
-  FlatList,
-  FlatListProps,
-  LayoutChangeEvent,
-  TextInput
-} from 'react-native';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type Ref
+} from 'react';
+import type { FlatList, FlatListProps, LayoutChangeEvent } from 'react-native';
 
 import { usePresetLibrary } from '../../data/PresetLibraryProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import {
   computeItemLayouts,
-  ITEM_HEIGHTS,
-  type PresetListItem
-} from './presetListItems';
+  computeRevealOffset,
+  ITEM_HEIGHTS
+} from './itemLayouts';
+import type { PresetListItem } from './presetListItems';
 
 /** The search field and the gap beneath it, with unscaled text. */
 export const SEARCH_BAR_HEIGHT = 50;
@@ -21,69 +24,103 @@ const MIN_HEIGHT_FOR_PINNED_SEARCH =
   SEARCH_BAR_HEIGHT + 3 * ITEM_HEIGHTS.preset;
 
 interface PresetListLayout {
-  listRef: RefObject<FlatList<PresetListItem> | null>;
-  searchRef: RefObject<TextInput | null>;
+  listProps: Pick<
+    FlatListProps<PresetListItem>,
+    'getItemLayout' | 'onScroll'
+  > & {
+    ref: Ref<FlatList<PresetListItem>>;
+  };
   isSearchPinned: boolean;
-  /** Undefined where text scales, because the list then has to measure its rows. */
-  getItemLayout: FlatListProps<PresetListItem>['getItemLayout'];
+  scrollToOffset: (offset: number) => void;
   measureViewport: (event: LayoutChangeEvent) => void;
   measureHeader: (event: LayoutChangeEvent) => void;
 }
 
-/** Positions the search bar and the rows, and scrolls to `loadedPresetId` once, when the list opens. */
+/** Positions the search bar and the rows, and scrolls each new `loadedPresetId` into view. */
 export function usePresetListLayout(
   items: readonly PresetListItem[],
-  loadedPresetId: string | null
+  loadedPresetId: string | null,
+  isTyping: boolean
 ): PresetListLayout {
   const { allowFontScaling } = useTheme();
-  const { status } = usePresetLibrary();
+  const isLoading = usePresetLibrary().status === 'loading';
   const listRef = useRef<FlatList<PresetListItem>>(null);
-  const searchRef = useRef<TextInput>(null);
-  const hasOpened = useRef(false);
+  const scrollOffset = useRef(0);
+  /** Undefined until the list has its opening position. */
+  const revealedPresetId = useRef<string | null>(undefined);
   const [viewportHeight, setViewportHeight] = useState<number | null>(null);
   const [headerHeight, setHeaderHeight] = useState<number | null>(null);
 
   const isSearchPinned =
     (viewportHeight ?? Infinity) >= MIN_HEIGHT_FOR_PINNED_SEARCH;
-  const startOffset =
-    (headerHeight ?? 0) + (isSearchPinned ? 0 : SEARCH_BAR_HEIGHT);
+  const searchOffset = isSearchPinned ? 0 : SEARCH_BAR_HEIGHT;
+  // Where text scales, the list has to measure its rows.
+  const layouts = useMemo(
+    () =>
+      allowFontScaling
+        ? undefined
+        : computeItemLayouts(items, searchOffset + (headerHeight ?? 0)),
+    [allowFontScaling, headerHeight, items, searchOffset]
+  );
 
-  const getItemLayout = useMemo((): PresetListLayout['getItemLayout'] => {
-    if (allowFontScaling) {
-      return undefined;
-    }
-    const layouts = computeItemLayouts(items, startOffset);
-    return (_items, index) => layouts[index] ?? { index, offset: 0, length: 0 };
-  }, [allowFontScaling, items, startOffset]);
+  const scrollToOffset = useCallback((offset: number): void => {
+    scrollOffset.current = offset;
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  }, []);
 
-  const canScroll =
-    getItemLayout !== undefined &&
-    status !== 'loading' &&
-    viewportHeight !== null &&
-    headerHeight !== null;
   useEffect(() => {
-    if (!canScroll || hasOpened.current) {
+    if (
+      isLoading ||
+      viewportHeight === null ||
+      headerHeight === null ||
+      revealedPresetId.current === loadedPresetId
+    ) {
       return;
     }
-    hasOpened.current = true;
-    const index = items.findIndex(({ key }) => key === loadedPresetId);
-    if (index >= 0) {
-      listRef.current?.scrollToIndex({
-        index,
-        viewPosition: 0.5,
-        animated: false
-      });
+    if (revealedPresetId.current === undefined) {
+      revealedPresetId.current = null;
+      // A short viewport has no room for a row beneath the search bar.
+      scrollToOffset(searchOffset);
     }
-  }, [canScroll, items, loadedPresetId]);
+    // A preset that was just saved is loaded before it is listed.
+    const row =
+      layouts?.[
+        items.findIndex(
+          (item) => item.kind === 'preset' && item.preset.id === loadedPresetId
+        )
+      ];
+    if (row) {
+      revealedPresetId.current = loadedPresetId;
+      scrollToOffset(
+        computeRevealOffset(row, scrollOffset.current, viewportHeight)
+      );
+    }
+  }, [
+    headerHeight,
+    isLoading,
+    items,
+    layouts,
+    loadedPresetId,
+    scrollToOffset,
+    searchOffset,
+    viewportHeight
+  ]);
 
   return {
-    listRef,
-    searchRef,
+    listProps: {
+      ref: listRef,
+      getItemLayout:
+        layouts &&
+        ((_items, index) => layouts[index] ?? { index, offset: 0, length: 0 }),
+      onScroll: ({ nativeEvent }) => {
+        scrollOffset.current = nativeEvent.contentOffset.y;
+      }
+    },
     isSearchPinned,
-    getItemLayout,
+    scrollToOffset,
     measureViewport: ({ nativeEvent: { layout } }) => {
       // A host may resize the view for the keyboard, and moving the search field would drop its focus.
-      if (layout.height > 0 && !searchRef.current?.isFocused()) {
+      if (layout.height > 0 && !isTyping) {
         setViewportHeight(layout.height);
       }
     },

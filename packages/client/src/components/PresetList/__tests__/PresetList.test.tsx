@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { FlatList, ScrollView } from 'react-native';
 
 import { createFakeServices } from '../../../../test/fakeServices';
@@ -6,10 +6,12 @@ import {
   createServicesWithPresets,
   createUserPreset,
   getListedNames,
-  renderPresetList
+  renderPresetList,
+  storePreset
 } from '../../../../test/presetScreen';
 import { pressControls } from '../../../../test/renderContainer';
 import { writeSettings } from '../../../data/settingsStorage';
+import { publishStoreChange } from '../../../data/storeChanges';
 
 const hallDrift = createUserPreset('Hall Drift');
 
@@ -99,6 +101,28 @@ describe('rows', () => {
     // A 48 pt group header and 80 rows of 56 pt, less the 200 pt above a centered row.
     expect(scrollTo).toHaveBeenLastCalledWith({ y: 4328, animated: false });
   });
+
+  it('scrolls to a loaded preset that is listed later', async () => {
+    const services = createServicesWithPresets(createNumberedPresets(80));
+    const savedPreset = createUserPreset('Pad 81');
+    const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+    await renderPresetList(services, { loadedPresetId: savedPreset.id });
+    reportLayout(456);
+
+    storePreset(services, savedPreset);
+    await act(async () => publishStoreChange('presets'));
+
+    expect(scrollTo).toHaveBeenLastCalledWith({ y: 4328, animated: false });
+  });
+
+  it('opens below the search bar in a short viewport', async () => {
+    const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+    await renderPresetList(createFakeServices());
+
+    reportLayout(116);
+
+    expect(scrollTo).toHaveBeenLastCalledWith({ y: 50, animated: false });
+  });
 });
 
 describe('search', () => {
@@ -110,6 +134,16 @@ describe('search', () => {
     typeQuery('CAFE 2');
 
     expect(getListedNames()).toEqual(['Night Café 2']);
+  });
+
+  it('matches a straight apostrophe with a curly one', async () => {
+    await renderPresetList(
+      createServicesWithPresets([createUserPreset("Winter's End")])
+    );
+
+    typeQuery('winter\u2019s');
+
+    expect(getListedNames()).toEqual(["Winter's End"]);
   });
 
   it('shows a match in a collapsed group', async () => {
