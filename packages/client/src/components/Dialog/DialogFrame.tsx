@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: SPACING.sm,
     padding: SPACING.lg,
-    paddingTop: 0
+    paddingTop: SPACING.sm
   }
 });

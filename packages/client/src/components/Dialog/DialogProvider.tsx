@@ -63,6 +63,8 @@ export function DialogProvider({
   const dialogs = useMemo((): Dialogs => {
     function enqueueDialog(request: DialogRequest): Promise<boolean> {
       const id = nextId.current++;
+      // The toast could cover the dialog's buttons.
+      setToastMessage(null);
       return new Promise((resolve) =>
         setQueue((entries) => [...entries, { id, request, resolve }])
       );
@@ -109,7 +111,7 @@ export function DialogProvider({
         <Toast
           key={toastMessage}
           message={toastMessage}
-          topInset={insets?.top}
+          bottomInset={insets?.bottom}
           onTimeout={hideToast}
         />
       )}

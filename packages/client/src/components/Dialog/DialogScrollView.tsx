@@ -28,7 +28,7 @@ export function DialogScrollView({
   const [contentHeight, setContentHeight] = useState(0);
   const [isAtEnd, setIsAtEnd] = useState(false);
   const isOverflowing =
-    viewportHeight > 0 && contentHeight - viewportHeight > SPACING.lg;
+    viewportHeight > 0 && contentHeight - viewportHeight > SPACING.sm;
 
   useEffect(() => {
     if (isOverflowing) {
@@ -53,7 +53,7 @@ export function DialogScrollView({
         onScroll={({ nativeEvent }) =>
           setIsAtEnd(
             contentHeight - viewportHeight - nativeEvent.contentOffset.y <=
-              SPACING.lg
+              SPACING.sm
           )
         }>
         {children}

@@ -30,5 +30,5 @@ export function DialogText({
 }
 
 const styles = StyleSheet.create({
-  text: { gap: SPACING.xs, padding: SPACING.lg }
+  text: { gap: SPACING.xs, padding: SPACING.lg, paddingBottom: SPACING.sm }
 });

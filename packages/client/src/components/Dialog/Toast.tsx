@@ -9,17 +9,19 @@ import { useAnnouncement } from '../useAnnouncement';
 
 /** Material Design's shortest snackbar duration. */
 const TOAST_DURATION_MS = 4000;
+/** The toast stays above the app's tab bar and the plugin view's toolbar. */
+const BAR_HEIGHT = 56;
 
 interface ToastProps {
   message: string;
-  topInset?: number;
+  bottomInset?: number;
   onTimeout: () => void;
 }
 
 /** Confirms an action whose result may be off screen. It takes no touches. */
 export function Toast({
   message,
-  topInset = 0,
+  bottomInset = 0,
   onTimeout
 }: ToastProps): ReactElement {
   const { colors } = useTheme();
@@ -31,7 +33,7 @@ export function Toast({
   }, [onTimeout]);
 
   return (
-    <View style={[styles.container, { top: topInset }]}>
+    <View style={[styles.container, { bottom: bottomInset + BAR_HEIGHT }]}>
       <View style={[styles.toast, { backgroundColor: colors.text }]}>
         <Icon name='check' size={18} color={colors.background} />
         <AppText

@@ -121,6 +121,16 @@ describe('Duplicate', () => {
     expect(screen.getByText('Added “Hall Drift 2” to User')).toBeOnTheScreen();
   });
 
+  it('removes the toast when a dialog opens', async () => {
+    await openMenu();
+
+    await pressControls('Duplicate', 'More for Hall Drift 2');
+
+    expect(
+      screen.queryByText(/^Added/, { includeHiddenElements: true })
+    ).toBeNull();
+  });
+
   it('removes the toast after 4 seconds', async () => {
     await openMenu();
     await pressControls('Duplicate');
