@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { VISUAL_MODES, type VisualMode } from './parameters/enumerations';
 import { parseStoredJson } from './storedJson';
@@ -6,7 +6,7 @@ import { parseStoredJson } from './storedJson';
 const SETTINGS_FORMAT_VERSION = 1;
 
 const settingsSchema = z.object({
-  lastPresetId: z.guid().nullable().catch(null),
+  lastPresetId: z.string().uuid().nullable().catch(null),
   visualMode: z.enum(VISUAL_MODES).catch('expressive'),
   reduceMotion: z.boolean().catch(false)
 });

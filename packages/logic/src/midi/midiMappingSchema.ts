@@ -1,6 +1,10 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { PARAMETERS, PARAMETERS_BY_KEY } from '../parameters/parameterTable';
+import {
+  PARAMETERS,
+  PARAMETERS_BY_KEY,
+  type ParameterKey
+} from '../parameters/parameterTable';
 import { parseStoredJson } from '../storedJson';
 
 export const MIDI_MAPPINGS_FORMAT_VERSION = 1;
@@ -11,14 +15,16 @@ export const MIDI_CHANNEL_COUNT = 16;
 export const MIDI_CONTROL_MODES = ['absolute', 'toggle', 'pickup'] as const;
 export type MidiControlMode = (typeof MIDI_CONTROL_MODES)[number];
 
-const dataByteSchema = z.int().min(0).max(127);
+const dataByteSchema = z.number().int().min(0).max(127);
 
 const midiMappingSchema = z
   .object({
-    id: z.guid(),
-    paramKey: z.enum(PARAMETERS.map(({ key }) => key)),
+    id: z.string().uuid(),
+    paramKey: z.custom<ParameterKey>((value) =>
+      PARAMETERS.some(({ key }) => key === value)
+    ),
     channel: z.union([
-      z.int().min(1).max(MIDI_CHANNEL_COUNT),
+      z.number().int().min(1).max(MIDI_CHANNEL_COUNT),
       z.literal('omni')
     ]),
     cc: dataByteSchema.optional(),

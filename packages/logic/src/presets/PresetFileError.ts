@@ -25,7 +25,7 @@ function describeRejection(rejection: PresetRejection): string {
     case 'empty':
       return 'the file is empty';
     case 'invalidJson':
-      return 'the file is not valid UTF-8 JSON';
+      return 'the file is not valid JSON';
     case 'notPreset':
       return 'the JSON is not an object with a numeric formatVersion';
     case 'unsupportedVersion':

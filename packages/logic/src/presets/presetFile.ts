@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { PresetFileError, type PresetRejection } from './PresetFileError';
 import {
@@ -12,8 +12,7 @@ const REPLACEMENT_CHARACTER = '\ufffd';
 
 const versionedFileSchema = z.object({ formatVersion: z.number() });
 const rangeIssueSchema = z.object({
-  input: z.number(),
-  params: z.object({ min: z.number(), max: z.number() })
+  params: z.object({ value: z.number(), min: z.number(), max: z.number() })
 });
 
 function parseJson(text: string): unknown {
@@ -31,26 +30,20 @@ function parseJson(text: string): unknown {
   }
 }
 
-function convertIssueToRejection(issue: z.core.$ZodIssue): PresetRejection {
+function convertIssueToRejection(issue: z.ZodIssue): PresetRejection {
   const field = issue.path.join('.');
   const { data: rangeIssue } = rangeIssueSchema.safeParse(issue);
   if (rangeIssue) {
-    return {
-      kind: 'outOfRange',
-      field,
-      value: rangeIssue.input,
-      ...rangeIssue.params
-    };
+    return { kind: 'outOfRange', field, ...rangeIssue.params };
   }
-  return {
-    kind: issue.input === undefined ? 'missingField' : 'invalidField',
-    field
-  };
+  const isMissing =
+    issue.code === 'invalid_type' && issue.received === 'undefined';
+  return { kind: isMissing ? 'missingField' : 'invalidField', field };
 }
 
 function findRejection(
   json: unknown,
-  [firstIssue]: z.core.$ZodIssue[]
+  [firstIssue]: z.ZodIssue[]
 ): PresetRejection {
   const formatVersion = versionedFileSchema.safeParse(json).data?.formatVersion;
   if (formatVersion === undefined || firstIssue === undefined) {
@@ -64,7 +57,7 @@ function findRejection(
 /** @throws PresetFileError if `text` is not a valid preset. */
 export function parsePresetFile(text: string): Preset {
   const json = parseJson(text);
-  const result = presetSchema.safeParse(json, { reportInput: true });
+  const result = presetSchema.safeParse(json);
   if (!result.success) {
     throw new PresetFileError(findRejection(json, result.error.issues));
   }

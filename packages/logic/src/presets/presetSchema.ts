@@ -1,4 +1,5 @@
-import { z } from 'zod';
+// Metro does no tree shaking, and the zod 4 entry point bundles every locale.
+import { z } from 'zod/v3';
 
 import {
   ORBIT_MODES,
@@ -15,19 +16,20 @@ import { findNameError } from './presetNames';
 
 export const PRESET_FORMAT_VERSION = 1;
 
-/** A failed range check carries `min` and `max` in its issue's `params`. */
-function createValueSchema(key: ParameterKey): z.ZodNumber {
+/** A failed range check carries `value`, `min` and `max` in its issue's `params`. */
+function createValueSchema(key: ParameterKey): z.ZodType<number> {
   const { min, max, scale } = PARAMETERS_BY_KEY[key];
   const numberSchema = scale === 'integer' ? z.number().int() : z.number();
-  return numberSchema.refine((value) => value >= min && value <= max, {
-    params: { min, max }
-  });
+  return numberSchema.refine(
+    (value) => value >= min && value <= max,
+    (value) => ({ params: { value, min, max } })
+  );
 }
 
 const paramSetSchema = z.object(
   Object.fromEntries(
     PARAM_KEYS.map((key) => [key, createValueSchema(key)])
-  ) as Record<ParamKey, z.ZodNumber>
+  ) as Record<ParamKey, z.ZodType<number>>
 );
 
 const orbitFields = {
@@ -39,11 +41,11 @@ const orbitFields = {
   target: z.enum(PARAM_KEYS)
 };
 
-const timestampSchema = z.iso.datetime({ offset: true, local: true });
+const timestampSchema = z.string().datetime({ offset: true, local: true });
 
 /** Parsing drops unknown keys. */
 export const presetSchema = z.object({
-  id: z.guid(),
+  id: z.string().uuid(),
   name: z
     .string()
     .trim()

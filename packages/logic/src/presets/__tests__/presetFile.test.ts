@@ -33,7 +33,7 @@ it.each([
     Buffer.from(`\ufeff${sampleText}`, 'utf16le').toString()
   ],
   ['the file is empty', ' \n'],
-  ['the file is not valid UTF-8 JSON', sampleText.slice(0, 100)],
+  ['the file is not valid JSON', sampleText.slice(0, 100)],
   ['the JSON is not an object with a numeric formatVersion', '[1, 2]'],
   ['formatVersion 2 is not supported', '{"formatVersion": 2}'],
   ['params.mix is missing', sampleText.replace('"mix"', '"Mix"')],
