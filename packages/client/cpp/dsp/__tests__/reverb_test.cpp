@@ -38,6 +38,28 @@ TEST(Reverb, HasNoGapInItsEnvelopeAtTheLargestSize) {
   }
 }
 
+TEST(Reverb, MovesItsReflectionsWithTheModulatedSize) {
+  const Signal response = applyReverb(createImpulse(0.2), {.size = 1.0F, .damping = 0.0F});
+
+  // Size 1 moves the reflection at 61 ms to 122 ms.
+  EXPECT_GT(measurePeak(response.sliceLeft(0.121, 0.123)),
+            3.0F * measurePeak(response.sliceLeft(0.13, 0.15)));
+}
+
+TEST(Reverb, RespondsLikeAnInstanceCreatedAtTheNewSizeAfterASizeChange) {
+  const auto renderDelayedImpulse = [](float initialSize) {
+    Reverb reverb(kSampleRate, 0);
+    Signal input = createConstant(0.0, 2.0);
+    input.left[48000] = 1.0F;
+    return processSignal(input, [&](StereoBlock& block, double timeSec) {
+      const float size = timeSec < 0.1 ? initialSize : 1.0F;
+      reverb.process(StereoBlock(block), {.size = size, .baseSize = size}, block);
+    });
+  };
+
+  EXPECT_EQ(renderDelayedImpulse(0.0F), renderDelayedImpulse(1.0F));
+}
+
 TEST(Reverb, HoldsItsLevelWhileFrozen) {
   const Signal output = applyReverb(createNoise(0.5, 5.5), {.damping = 0.0F}, 0.5);
 

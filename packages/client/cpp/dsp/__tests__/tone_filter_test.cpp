@@ -14,6 +14,8 @@ Signal applyTone(const Signal& input, float firstDamping, float secondDamping) {
   return processSignal(input, [&](StereoBlock& block, double timeSec) {
     filter.process(block, timeSec < 0.1 ? firstDamping : secondDamping, {.start = 1.0F}, output);
     std::copy_n(output.read(kBlockFrameCount, kLeftChannel), kBlockFrameCount, block.left.begin());
+    std::copy_n(output.read(kBlockFrameCount, kRightChannel), kBlockFrameCount,
+                block.right.begin());
   });
 }
 
@@ -33,6 +35,13 @@ TEST(ToneFilter, FollowsADampingStepWithoutAClick) {
   const Signal output = applyTone(createSine(220.0, 0.2), 1.0F, 0.0F);
 
   EXPECT_LT(measurePeakCurvature(output.sliceLeft(0.05, 0.2)), 0.002F);
+}
+
+TEST(ToneFilter, KeepsTheChannelsSeparateDuringADampingStep) {
+  Signal input = createSine(220.0, 0.2);
+  std::fill(input.right.begin(), input.right.end(), 0.0F);
+
+  EXPECT_EQ(measurePeak(applyTone(input, 1.0F, 0.0F).right), 0.0F);
 }
 
 }  // namespace
