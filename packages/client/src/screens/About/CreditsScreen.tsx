@@ -6,7 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { ScrollPage } from '../../components/ScrollPage';
 import { Section } from '../../components/Section';
 import type { AboutStackParamList } from '../../navigation/routes';
-import { LICENSE_IDS, LICENSES } from './licenses';
+import { getLicensedPackages, LICENSE_IDS, LICENSES } from './licenses';
 
 export function CreditsScreen({
   navigation
@@ -16,6 +16,7 @@ export function CreditsScreen({
     <ScrollPage introduction={t('credits.introduction')}>
       {LICENSE_IDS.map((licenseId) => {
         const { name, works } = LICENSES[licenseId];
+        const packageCount = getLicensedPackages(licenseId).length;
         return (
           <Section key={licenseId} title={name}>
             {works.map((work) => (
@@ -27,6 +28,11 @@ export function CreditsScreen({
             ))}
             <ListRow
               title={t('credits.readLicense')}
+              description={
+                packageCount > 0
+                  ? t('credits.packages', { count: packageCount })
+                  : undefined
+              }
               aria-label={t('credits.readLicenseLabel', { name })}
               titleColor='accent'
               trailingIcon='chevronRight'

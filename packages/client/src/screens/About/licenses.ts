@@ -1,14 +1,25 @@
 import licenses from '../../../assets/licenses.json';
+import packageNotices from '../../../assets/packageNotices.json';
 
 export type LicenseId = keyof typeof licenses;
 
+interface Work {
+  name: string;
+  copyright: string;
+}
+
 interface License {
   name: string;
-  /** The bundled third-party works that the license covers. */
-  works: readonly { name: string; copyright: string }[];
+  /** The fonts, icons, native libraries and copyright lines that `npm run generate:licenses` cannot find. */
+  works: readonly Work[];
   paragraphs: readonly string[];
 }
 
 /** By SPDX identifier. Legal text is never translated, so it is not in the locale files. */
 export const LICENSES: Record<LicenseId, License> = licenses;
 export const LICENSE_IDS = Object.keys(licenses) as LicenseId[];
+
+/** Returns the bundled npm packages under a license. */
+export function getLicensedPackages(licenseId: LicenseId): Work[] {
+  return packageNotices.filter(({ license }) => license === licenseId);
+}

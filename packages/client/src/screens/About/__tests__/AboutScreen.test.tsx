@@ -101,3 +101,16 @@ describe('Reduce motion', () => {
     expect(screen.getByRole('switch')).not.toBeChecked();
   });
 });
+
+it('credits a transitive package on its licence page', async () => {
+  await openAboutTab();
+
+  await pressControls(
+    'Credits and licences',
+    'Read the licence: BSD 3-Clause License'
+  );
+
+  expect(
+    screen.getByText('Copyright 2008 Fair Oaks Labs, Inc.')
+  ).toBeOnTheScreen();
+});
