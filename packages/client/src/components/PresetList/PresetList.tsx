@@ -55,8 +55,7 @@ export function PresetList({
   const { reloadPresets } = usePresetLibrary();
   const searchRef = useRef<TextInput>(null);
   const [isTyping, setIsTyping] = useState(false);
-  const { items, query, appliedQuery, changeQuery, toggleGroup } =
-    usePresetListItems();
+  const { items, query, changeQuery, toggleGroup } = usePresetListItems();
   const layout = usePresetListLayout(items, loadedPresetId, isTyping);
   const showPresetMenu = usePresetMenu({ onOverwritePreset });
 
@@ -124,7 +123,7 @@ export function PresetList({
             </View>
           </>
         }
-        ListEmptyComponent={<NoMatchMessage query={appliedQuery} />}
+        ListEmptyComponent={<NoMatchMessage query={query} />}
         ListFooterComponent={
           <>
             <UnreadableFilesMessage />

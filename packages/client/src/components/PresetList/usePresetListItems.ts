@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { usePresetLibrary } from '../../data/PresetLibraryProvider';
 import {
@@ -12,8 +12,6 @@ import {
 interface PresetListItems {
   items: PresetListItem[];
   query: string;
-  /** The query that `items` match. It lags `query`, so that a keystroke never waits for new rows. */
-  appliedQuery: string;
   /** Also expands every group, so that none hides a match. */
   changeQuery: (query: string) => void;
   toggleGroup: (groupName: GroupName) => void;
@@ -22,7 +20,6 @@ interface PresetListItems {
 export function usePresetListItems(): PresetListItems {
   const { userPresets } = usePresetLibrary();
   const [query, setQuery] = useState('');
-  const appliedQuery = useDeferredValue(query);
   const [collapsedGroupNames, setCollapsedGroupNames] = useState<GroupName[]>(
     []
   );
@@ -31,10 +28,10 @@ export function usePresetListItems(): PresetListItems {
   const items = useMemo(
     () =>
       flattenPresetGroups(
-        filterPresetGroups(groups, appliedQuery),
+        filterPresetGroups(groups, query),
         collapsedGroupNames
       ),
-    [groups, appliedQuery, collapsedGroupNames]
+    [groups, query, collapsedGroupNames]
   );
 
   function changeQuery(nextQuery: string): void {
@@ -52,5 +49,5 @@ export function usePresetListItems(): PresetListItems {
     );
   }, []);
 
-  return { items, query, appliedQuery, changeQuery, toggleGroup };
+  return { items, query, changeQuery, toggleGroup };
 }
