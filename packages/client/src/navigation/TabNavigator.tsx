@@ -52,7 +52,6 @@ export function TabNavigator(): ReactElement {
           headerShown: false,
           tabBarIconSize: 22,
           tabBarLabelStyle: TEXT_STYLES.label,
-
           tabBarInactiveTintColor: colors.secondaryText
         }}>
         <Tabs.Screen

@@ -1,116 +1,11 @@
 import { convertValuesToPresetContent } from '@braidlight/logic';
 
 import { createMemoryPresetStore } from '../../../test/fakeServices';
-import { MemoryFileSystem } from '../../../test/MemoryFileSystem';
 import { FACTORY_PRESETS } from '../factoryPresets';
+import { content, createStoreWithPreset } from './storeWithPreset';
 
-const content = convertValuesToPresetContent([], 'calm');
 const otherContent = convertValuesToPresetContent([1], 'still');
 const factoryPreset = FACTORY_PRESETS[0]!;
-
-async function createStoreWithPreset() {
-  const fileSystem = new MemoryFileSystem();
-  const store = createMemoryPresetStore(fileSystem);
-  return { fileSystem, store, preset: await store.save('Pad', content) };
-}
-
-describe('list', () => {
-  it('shows what another store saved in the same directory', async () => {
-    const { fileSystem, preset } = await createStoreWithPreset();
-
-    const { userPresets } = await createMemoryPresetStore(fileSystem).list();
-
-    expect(userPresets).toEqual([preset]);
-  });
-
-  it('shows a rename by another store that keeps the file size', async () => {
-    const { fileSystem, store, preset } = await createStoreWithPreset();
-    await store.list();
-
-    await createMemoryPresetStore(fileSystem).rename(preset.id, 'Air');
-
-    expect((await store.list()).userPresets).toMatchObject([{ name: 'Air' }]);
-  });
-
-  it('omits a preset that another store deleted', async () => {
-    const { fileSystem, store, preset } = await createStoreWithPreset();
-    await store.list();
-
-    await createMemoryPresetStore(fileSystem).delete(preset.id);
-
-    expect((await store.list()).userPresets).toEqual([]);
-  });
-
-  it('shows its own rename when the modification time stays the same', async () => {
-    const { fileSystem, store, preset } = await createStoreWithPreset();
-    const files = await fileSystem.listFiles('/group/Presets');
-    jest.spyOn(fileSystem, 'listFiles').mockResolvedValue(files);
-
-    await store.rename(preset.id, 'Air');
-
-    expect((await store.list()).userPresets).toMatchObject([{ name: 'Air' }]);
-  });
-
-  it('reads an unchanged file once', async () => {
-    const { fileSystem, store } = await createStoreWithPreset();
-    const readTextFile = jest.spyOn(fileSystem, 'readTextFile');
-
-    await Promise.all([store.list(), store.list()]);
-
-    expect(readTextFile).toHaveBeenCalledTimes(1);
-  });
-
-  it('reads a file again after a failed read', async () => {
-    const { fileSystem, store, preset } = await createStoreWithPreset();
-    jest
-      .spyOn(fileSystem, 'readTextFile')
-      .mockRejectedValueOnce(new Error('EIO'));
-    await store.list();
-
-    expect((await store.list()).userPresets).toEqual([preset]);
-  });
-
-  it('sorts 70 user presets by name', async () => {
-    const store = createMemoryPresetStore();
-    const expectedNames = Array.from(
-      { length: 70 },
-      (_, index) => `Pad ${index}`
-    );
-    await Promise.all(
-      [...expectedNames].reverse().map((name) => store.save(name, content))
-    );
-
-    const { userPresets } = await store.list();
-
-    expect(userPresets.map(({ name }) => name)).toEqual(expectedNames);
-  });
-
-  it('skips and counts a corrupt file', async () => {
-    const { fileSystem, store, preset } = await createStoreWithPreset();
-    fileSystem.files.set('/group/Presets/corrupt.json', '{"id":');
-
-    expect(await store.list()).toMatchObject({
-      userPresets: [preset],
-      unreadableFileCount: 1
-    });
-  });
-
-  it('keeps a corrupt file on disk', async () => {
-    const { fileSystem, store } = await createStoreWithPreset();
-    fileSystem.files.set('/group/Presets/corrupt.json', '{"id":');
-
-    await store.list();
-
-    expect(fileSystem.files.get('/group/Presets/corrupt.json')).toBe('{"id":');
-  });
-
-  it('skips a file whose name is not its id', async () => {
-    const { fileSystem, store, preset } = await createStoreWithPreset();
-    fileSystem.files.set('/group/Presets/copy.json', JSON.stringify(preset));
-
-    expect((await store.list()).userPresets).toEqual([preset]);
-  });
-});
 
 describe('save', () => {
   it('writes one file, named by id', async () => {
@@ -171,6 +66,17 @@ describe('overwrite', () => {
     expect(await store.load(preset.id)).toMatchObject({
       name: 'Pad',
       ...otherContent
+    });
+  });
+
+  it('sets updatedAt and keeps createdAt', async () => {
+    const { store, preset } = await createStoreWithPreset();
+    const updatedAt = '2099-01-01T00:00:00.000Z';
+    jest.spyOn(Date.prototype, 'toISOString').mockReturnValueOnce(updatedAt);
+
+    expect(await store.overwrite(preset.id, otherContent)).toMatchObject({
+      createdAt: preset.createdAt,
+      updatedAt
     });
   });
 

@@ -1,0 +1,12 @@
+import { convertValuesToPresetContent } from '@braidlight/logic';
+
+import { createMemoryPresetStore } from '../../../test/fakeServices';
+import { MemoryFileSystem } from '../../../test/MemoryFileSystem';
+
+export const content = convertValuesToPresetContent([], 'calm');
+
+export async function createStoreWithPreset() {
+  const fileSystem = new MemoryFileSystem();
+  const store = createMemoryPresetStore(fileSystem);
+  return { fileSystem, store, preset: await store.save('Pad', content) };
+}
