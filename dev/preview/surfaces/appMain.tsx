@@ -3,6 +3,7 @@ import { ContainerRoot } from '@braidlight/client/src/app/ContainerRoot';
 import { HostConnection } from '../HostConnection';
 import { createPageRoot } from '../pageRoot';
 import { createContainerServices } from '../services/previewServices';
+import './accessibility';
 import { observeForeground } from './foreground';
 import { loadFonts } from './graphics';
 

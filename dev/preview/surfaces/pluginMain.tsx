@@ -1,6 +1,7 @@
 import { HostConnection } from '../HostConnection';
 import { createPageRoot } from '../pageRoot';
 import { createPluginServices } from '../services/previewServices';
+import './accessibility';
 import { observeForeground } from './foreground';
 import { loadCanvasKit, loadFonts } from './graphics';
 
