@@ -35,7 +35,7 @@ interface QueueEntry {
 
 /** In a root view below this height a dialog is wider, so that its text takes fewer lines. */
 const SHORT_VIEW_HEIGHT = 240;
-const MAX_DIALOG_WIDTHS = { regular: 340, short: 520 } as const;
+const MAX_DIALOG_WIDTHS = { regular: 340, short: 640 } as const;
 
 const DialogContext = createContext<Dialogs | null>(null);
 
