@@ -3,7 +3,6 @@ import { Pressable, StyleSheet, View, type Insets } from 'react-native';
 
 import { SPACING } from '../../configs/theme';
 import { useTheme } from '../../theme/ThemeProvider';
-import { useAnnouncement } from '../useAnnouncement';
 import {
   ConfirmationDialog,
   type ConfirmationOptions
@@ -34,7 +33,6 @@ export function DialogOverlay({
 }: DialogOverlayProps): ReactElement {
   const { colors } = useTheme();
   const isNamePrompt = request.kind === 'namePrompt';
-  useAnnouncement(request.options.title);
 
   function dismissDialog(): void {
     onClose(false);

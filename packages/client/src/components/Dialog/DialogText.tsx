@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../configs/theme';
 import { AppText } from '../AppText';
+import { DialogTitle } from './DialogTitle';
 
 export interface DialogTextProps {
   title: string;
@@ -18,9 +19,7 @@ export function DialogText({
 }: DialogTextProps): ReactElement {
   return (
     <View style={styles.text}>
-      <AppText role='heading' variant='dialogTitle'>
-        {title}
-      </AppText>
+      <DialogTitle title={title} />
       {message !== undefined && (
         <AppText color='secondaryText'>{message}</AppText>
       )}

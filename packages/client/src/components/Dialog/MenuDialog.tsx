@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../../configs/icons';
 import { MIN_ROW_HEIGHT, SPACING, type ColorName } from '../../configs/theme';
-import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
 import { Separator } from '../Separator';
 import { DialogFrame } from './DialogFrame';
+import { DialogTitle } from './DialogTitle';
 
 export interface MenuItem {
   label: string;
@@ -52,13 +52,7 @@ export function MenuDialog({
       }
       header={
         <View style={styles.header}>
-          <AppText
-            role='heading'
-            variant='dialogTitle'
-            numberOfLines={2}
-            style={styles.title}>
-            {title}
-          </AppText>
+          <DialogTitle title={title} maxLineCount={2} style={styles.title} />
           <IconButton icon='x' label={t('common.cancel')} onPress={onClose} />
         </View>
       }>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   createServicesWithPresets,
@@ -26,6 +27,19 @@ async function submitNewName(name: string) {
 }
 
 beforeEach(() => jest.useFakeTimers());
+
+it('moves the accessibility focus into the menu', async () => {
+  const sendAccessibilityEvent = jest
+    .spyOn(AccessibilityInfo, 'sendAccessibilityEvent')
+    .mockClear();
+
+  await openMenu();
+
+  expect(sendAccessibilityEvent).toHaveBeenCalledWith(
+    expect.anything(),
+    'focus'
+  );
+});
 
 describe('Rename', () => {
   it('prefills the current name', async () => {
