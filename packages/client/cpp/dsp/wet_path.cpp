@@ -51,6 +51,12 @@ void WetPath::restart() {
   inputGain_.startFadeIn();
 }
 
+void WetPath::clearTail() {
+  if (blocksUntilIdle_ > 0) {
+    outputGain_.setTarget(0.0F);
+  }
+}
+
 const StereoBlock& WetPath::process(StereoBlock& source, const EffectParameters& parameters) {
   const DenormalGuard denormalGuard;
   if (outputGain_.isSettledAt(0.0F)) {

@@ -27,8 +27,8 @@ class WetPath {
   /// Empties every stage at once. Input then fades in, since it resumes in mid-waveform.
   void restart();
 
-  /// Fades the output out, then restarts.
-  void clearTail() { outputGain_.setTarget(0.0F); }
+  /// Fades the output out, then restarts. While idle it does nothing, so no new input is lost.
+  void clearTail();
 
   /// Returns the wet block, which is valid until the next call. `source` must be finite, and is
   /// overwritten.

@@ -47,6 +47,16 @@ TEST(WetPath, IsSilent20MsAfterClearTail) {
             0.0F);
 }
 
+TEST(WetPath, IgnoresClearTailWhileIdle) {
+  WetPath newPath(kSampleRate, 0);
+  WetPath clearedPath(kSampleRate, 0);
+
+  clearedPath.clearTail();
+
+  EXPECT_EQ(applyWetPath(clearedPath, createImpulse(0.2)),
+            applyWetPath(newPath, createImpulse(0.2)));
+}
+
 TEST(WetPath, ClearsTheTailOfAHeldNoteWithoutAClick) {
   WetPath wetPath(kSampleRate, 0);
   const Signal note = createSine(220.0, 0.5);
