@@ -20,7 +20,8 @@ struct AtomicLoadThreadsTest : testing::Test {
     values[kMixAddress] = 0.0F;
     values[getIndex(ParameterAddress::kOrbit1Enabled)] = isOrbitEnabled ? 1.0F : 0.0F;
     values[getIndex(ParameterAddress::kOrbit1Mode)] = static_cast<float>(OrbitMode::kSync);
-    values[getIndex(ParameterAddress::kOrbit1Target)] = isOrbitEnabled ? kSizeAddress : kMixAddress;
+    values[getIndex(ParameterAddress::kOrbit1Target)] =
+        static_cast<float>(isOrbitEnabled ? kSizeAddress : kMixAddress);
     return values;
   }
 
