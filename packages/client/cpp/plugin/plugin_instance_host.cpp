@@ -24,7 +24,6 @@ bool PluginInstance::allocate(double sampleRate) {
     deallocate();
     const std::scoped_lock lock(mutex_);
     renderer_ = std::make_unique<Renderer>(sampleRate, store_, renderState_);
-    reset();
   }
   return isSupported;
 }

@@ -80,8 +80,6 @@ void Renderer::render(const RenderBuffers& buffers) {
 }
 
 void Renderer::reset() {
-  // The buffers will be empty, so a pending Clear tail would only discard the first new input.
-  store_.consumeClearTailRequest();
   processor_.reset();
   orbitGenerator_.reset();
   wetLevel_ = 0.0F;
