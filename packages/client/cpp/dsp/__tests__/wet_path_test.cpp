@@ -28,6 +28,18 @@ TEST(WetPath, IgnoresASampleAbove30Dbfs) {
   EXPECT_EQ(measurePeak(applyWetPath(wetPath, input).left), 0.0F);
 }
 
+TEST(WetPath, TreatsDenormalsAsZero) {
+  const auto renderImpulseAfter = [](float firstSample) {
+    WetPath wetPath(kSampleRate, 0);
+    Signal input = createConstant(0.0, 0.1);
+    input.left[0] = firstSample;
+    input.left[63] = 1.0F;
+    return applyWetPath(wetPath, input);
+  };
+
+  EXPECT_EQ(renderImpulseAfter(1e-38F), renderImpulseAfter(0.0F));
+}
+
 TEST(WetPath, KeepsAnInputOffsetOutOfTheGrains) {
   WetPath wetPath(kSampleRate, 0);
 
