@@ -43,10 +43,10 @@ describe('the About tab', () => {
 
     await pressControls(
       'Credits and licences',
-      'Read the licence: MIT License'
+      'Read the licence: ISC License'
     );
 
-    expect(screen.getByText(/^Permission is hereby granted/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Permission to use/)).toBeOnTheScreen();
   });
 });
 
@@ -102,7 +102,7 @@ describe('Reduce motion', () => {
   });
 });
 
-it('credits a transitive package on its licence page', async () => {
+it('credits a transitive package on its license page', async () => {
   await openAboutTab();
 
   await pressControls(

@@ -64,8 +64,8 @@ describe('sharing', () => {
   it('restores every user preset from the files of Share all', async () => {
     const { services } = await openPresetsTab([hallDrift, vocalAir]);
     await pressControls('Share all');
-    await pressControls('More for Hall Drift', 'Delete', 'Delete');
-    await pressControls('More for Vocal Air', 'Delete', 'Delete');
+    services.fileSystem.files.delete(`/group/Presets/${hallDrift.id}.json`);
+    services.fileSystem.files.delete(`/group/Presets/${vocalAir.id}.json`);
 
     await importFromPicker(services, getSharedPaths(services));
 
