@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -24,6 +24,23 @@ function parsePort(text: string): number {
   return Number(text);
 }
 
+async function listenOnPort(httpServer: Server, port: number): Promise<void> {
+  try {
+    await once(httpServer.listen(port, LOOPBACK_ADDRESS), 'listening');
+  } catch (error) {
+    throw new Error(
+      `${(error as Error).message}. Choose another port: npm run dev -- --port N`
+    );
+  }
+}
+
+/** Releases `port` again, because a page that reconnected during the build would get no answer. */
+async function checkPortIsFree(port: number): Promise<void> {
+  const httpServer = createServer();
+  await listenOnPort(httpServer, port);
+  httpServer.close();
+}
+
 async function runDevCommand(): Promise<void> {
   const { values } = parseArgs({
     options: {
@@ -35,6 +52,7 @@ async function runDevCommand(): Promise<void> {
     }
   });
   const port = parsePort(values.port);
+  await checkPortIsFree(port);
 
   console.log('Building the engine and the preview…');
   const httpServer = createServer();
@@ -46,12 +64,7 @@ async function runDevCommand(): Promise<void> {
     'exit',
     startDevHost(httpServer, resolveArgumentPath(values['data-directory']))
   );
-  httpServer.on('request', middlewares).listen(port, LOOPBACK_ADDRESS);
-  await once(httpServer, 'listening').catch((error: unknown) => {
-    throw new Error(
-      `${(error as Error).message}. Choose another port: npm run dev -- --port N`
-    );
-  });
+  await listenOnPort(httpServer.on('request', middlewares), port);
   const address = httpServer.address() as AddressInfo;
   console.log(
     `Braidlight is running at http://${LOOPBACK_ADDRESS}:${address.port}/`
