@@ -132,6 +132,34 @@ describe('the dev host', () => {
     expect(handleStoreChange.mock.calls).toEqual([[{ key: 'value' }]]);
   });
 
+  it('tells the other pages about a shared file', async () => {
+    const handleStoreChange = jest.fn();
+    const otherPage = await connectPage(handleStoreChange);
+
+    await (await connectPage()).writeTextFile('/shared/a.json', '');
+    await otherPage.getSettings();
+
+    expect(handleStoreChange).toHaveBeenCalledTimes(1);
+  });
+
+  it('reverts the settings of a page that has closed', async () => {
+    const socket = await openSocket(RPC_SOCKET_PATH);
+    await createRpc<HostFunctions, object>(socket, {}).setSettings({
+      isPlaying: true,
+      tempoBpm: null,
+      isOffline: true
+    });
+
+    socket.close();
+    await once(socket, 'close');
+
+    expect(await (await connectPage()).getSettings()).toEqual({
+      isPlaying: false,
+      tempoBpm: 120,
+      isOffline: false
+    });
+  });
+
   it('keeps the sound across a restart', async () => {
     await (
       await connectPage()

@@ -24,9 +24,13 @@ async function renderInput(...commandArguments: string[]) {
   return readFileSync(resolvePath('output.wav'));
 }
 
-function getLeftChannel(wav: Buffer) {
+function getInterleavedSamples(wav: Buffer) {
   const { buffer } = new Uint8Array(wav.subarray(wav.indexOf('data') + 8));
-  return new Float32Array(buffer).filter((_, index) => index % 2 === 0);
+  return new Float32Array(buffer);
+}
+
+function getLeftChannel(wav: Buffer) {
+  return getInterleavedSamples(wav).filter((_, index) => index % 2 === 0);
 }
 
 function findFirstChangedIndex(wav: Buffer) {
@@ -82,6 +86,15 @@ it('copies the input at Mix 0', async () => {
   expect(findFirstChangedIndex(await renderInput('--set=mix=0'))).toBe(-1);
 });
 
+it('keeps the channels of a stereo input separate', async () => {
+  const samples = Float32Array.of(0.5, -0.25, 0.125, -1);
+  writeFileSync(resolvePath('input.wav'), createFloatWav(samples, 2));
+
+  const wav = await renderInput('--set=mix=0', '--tail-sec=0');
+
+  expect(getInterleavedSamples(wav)).toEqual(samples);
+});
+
 it('applies an event at its time, inside a block', async () => {
   const wav = await renderInput('--set=mix=0', '--event=9:mix=1');
 
@@ -96,17 +109,22 @@ it('gives the same file for any block sizes', async () => {
   );
 });
 
-it('sends --tempo-bpm to a Sync Orbit', async () => {
-  const orbit = [
+it('runs a 4/4 transport from beat 0 at --tempo-bpm', async () => {
+  // The wet signal has no DC, so the output is lowest where the Orbit raises Mix most.
+  const constantInput = new Float32Array(6 * 8000).fill(0.25);
+  writeFileSync(resolvePath('input.wav'), createFloatWav(constantInput));
+
+  const wav = await renderInput(
+    '--set=decaySec=0.2',
     '--set=orbit1Enabled=true',
     '--set=orbit1Mode=sync',
-    '--set=orbit1Target=mix'
-  ];
-  const slowWav = await renderInput(...orbit, '--tempo-bpm=60');
-
-  expect((await renderInput(...orbit, '--tempo-bpm=90')).equals(slowWav)).toBe(
-    false
+    '--set=orbit1Target=mix',
+    '--tempo-bpm=80'
   );
+
+  const secondBar = getLeftChannel(wav).subarray(3 * 8000, 6 * 8000);
+  const peakTimeSec = secondBar.indexOf(Math.min(...secondBar)) / 8000;
+  expect(peakTimeSec).toBeCloseTo(0.75, 1);
 });
 
 it('refuses an output that is a link to the input', async () => {

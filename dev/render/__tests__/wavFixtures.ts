@@ -45,10 +45,10 @@ export function createWav(
   );
 }
 
-/** Mono 32-bit float at 8 kHz. */
-export function createFloatWav(samples: Float32Array) {
+/** 32-bit float at 8 kHz, from interleaved `samples`. */
+export function createFloatWav(samples: Float32Array, channelCount = 1) {
   return createWav([
-    createFormatChunk({ formatTag: 3, bitsPerSample: 32 }),
+    createFormatChunk({ formatTag: 3, channelCount, bitsPerSample: 32 }),
     createChunk('data', Buffer.from(samples.buffer))
   ]);
 }
