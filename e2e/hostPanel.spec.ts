@@ -8,8 +8,9 @@ test('a reopened view shows the state that the host reloaded', async ({
 }) => {
   await effect.turnKnobToMaximum('Decay');
   await clickHostButton('Save state');
-  await page.getByLabel('View open').uncheck();
   await clickHostButton('New instance');
+  await expect(effect.getReadout('decaySec')).toHaveValue(/^3\.5\ss$/);
+  await page.getByLabel('View open').uncheck();
 
   await clickHostButton('Reload state');
   await page.getByLabel('View open').check();
@@ -29,6 +30,18 @@ test('a Sync Orbit reports a host with no tempo', async ({
   await page.getByLabel('Tempo').selectOption('None');
 
   await expect(notice).toBeVisible();
+});
+
+test('a support link reports no connection while Offline is on', async ({
+  page,
+  preview: { app }
+}) => {
+  await page.getByLabel('Offline').check();
+
+  await app.getByRole('tab', { name: 'About' }).click();
+  await app.getByRole('link', { name: 'Get help' }).click();
+
+  await expect(app.getByText('No connection')).toBeVisible();
 });
 
 test('a narrow window shows one pane at a time, with Play in view', async ({

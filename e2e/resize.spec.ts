@@ -1,8 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { test } from './support/fixtures';
-
-test.use({ viewport: { width: 390, height: 600 } });
+import { PHONE_VIEWPORT, test } from './support/fixtures';
 
 for (const viewport of [
   { width: 1024, height: 335 },
@@ -17,7 +15,7 @@ for (const viewport of [
 
     await pluginView.resizeWindow(viewport);
     await page.mouse.up();
-    await pluginView.resizeWindow({ width: 390, height: 600 });
+    await pluginView.resizeWindow(PHONE_VIEWPORT);
 
     await expect(readout).toHaveValue(/^100\s%$/);
     await pluginView.getButton('Undo').click();

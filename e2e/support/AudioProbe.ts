@@ -27,7 +27,7 @@ const RECORDER_SOURCE = `
     }
   });`;
 
-/** Runs in the page. It puts the recorder in front of every context's destination. */
+/** Runs in the page. It connects the recorder to the input of every context's destination. */
 function installRecorder(recorderSource: string) {
   async function recordNode(node: AudioNode) {
     const module = new Blob([recorderSource], { type: 'text/javascript' });

@@ -52,6 +52,14 @@ export class PluginView {
     await expect.poll(() => field.boundingBox()).not.toEqual(previousBox);
   }
 
+  /** The MIDI sheet must be open. */
+  async learnMidiControl(name: string, sendMidi: () => Promise<void>) {
+    await this.getButton(`Learn ${name}`).click();
+    await this.getButton(`Cancel learning ${name}`).waitFor();
+    await sendMidi();
+    await this.getButton(`Clear ${name} mapping`).waitFor();
+  }
+
   async closeSheet() {
     await this.getButton('Close').click();
     await this.root.getByRole('dialog').waitFor({ state: 'detached' });

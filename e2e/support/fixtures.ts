@@ -7,6 +7,8 @@ import { AudioProbe } from './AudioProbe';
 import { DEV_HOST_URL, DevHostProcess } from './DevHostProcess';
 import { PluginView } from './PluginView';
 
+export const PHONE_VIEWPORT = { width: 390, height: 600 };
+
 interface Preview {
   effect: PluginView;
   app: FrameLocator;
@@ -17,7 +19,7 @@ interface Preview {
 interface Fixtures {
   /** The page at `/`. */
   preview: Preview;
-  /** The page at `/plugin`. */
+  /** The page at `/plugin`, in `PHONE_VIEWPORT`. */
   pluginView: PluginView;
 }
 
@@ -62,6 +64,7 @@ export const test = baseTest.extend<Fixtures, { devHost: DevHostProcess }>({
 
   pluginView: async ({ page }, runTest) => {
     const pluginView = new PluginView(page);
+    await page.setViewportSize(PHONE_VIEWPORT);
     await page.goto('/plugin');
     await pluginView.getPresetName().waitFor();
     await runTest(pluginView);
