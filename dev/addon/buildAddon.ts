@@ -1,5 +1,5 @@
 import { execFile, type ExecFileException } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync, realpathSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
@@ -11,8 +11,9 @@ import {
   ADDON_SOURCE_DIRECTORY
 } from './addonPaths';
 
-/** What CMake prints when it finds no compiler, or no `make` to run it. */
-const MISSING_COMPILER_PATTERN = /CMAKE_CXX_COMPILER|CMAKE_MAKE_PROGRAM/;
+/** What CMake prints when it finds no working compiler, or no `make` to run it. */
+const MISSING_COMPILER_PATTERN =
+  /CMAKE_CXX_COMPILER|CMAKE_MAKE_PROGRAM|CMakeTestCXXCompiler/;
 
 function describeFailure({ code, stderr = '' }: ExecFileException): string {
   if (code === 'ENOENT') {
@@ -36,13 +37,29 @@ function getPackageDirectory(packageName: string): string {
   return path.dirname(require.resolve(`${packageName}/package.json`));
 }
 
+/** CMake's cache holds absolute paths, so it is invalid once the checkout has moved. */
+function isConfigured(): boolean {
+  const cachePath = path.join(ADDON_BUILD_DIRECTORY, 'CMakeCache.txt');
+  if (!existsSync(ADDON_PATH) || !existsSync(cachePath)) {
+    return false;
+  }
+  const [, sourceDirectory = ''] =
+    /^CMAKE_HOME_DIRECTORY:INTERNAL=(.*)$/m.exec(
+      readFileSync(cachePath, 'utf8')
+    ) ?? [];
+  return (
+    existsSync(sourceDirectory) &&
+    realpathSync(sourceDirectory) === ADDON_SOURCE_DIRECTORY
+  );
+}
+
 async function configureBuild(): Promise<void> {
   const includeDirectories = [
     path.join(getPackageDirectory('node-api-headers'), 'include'),
     getPackageDirectory('node-addon-api')
   ];
   // A failed configuration leaves a cache that still names the missing compiler.
-  await rm(path.join(ADDON_BUILD_DIRECTORY, 'CMakeCache.txt'), { force: true });
+  await rm(ADDON_BUILD_DIRECTORY, { force: true, recursive: true });
   await runCmake([
     ...['-S', ADDON_SOURCE_DIRECTORY],
     ...['-B', ADDON_BUILD_DIRECTORY],
@@ -55,7 +72,7 @@ async function configureBuild(): Promise<void> {
  * @throws an error whose message is complete without its stack.
  */
 export async function buildAddon(): Promise<void> {
-  if (!existsSync(ADDON_PATH)) {
+  if (!isConfigured()) {
     await configureBuild();
   }
   await runCmake([
