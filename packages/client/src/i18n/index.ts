@@ -1,11 +1,6 @@
 import { createInstance } from 'i18next';
 
-import container from './locales/container.json';
-import common from './locales/en.json';
-import panel from './locales/panel.json';
-import sheets from './locales/sheets.json';
-
-const en = { ...common, ...container, ...panel, ...sheets };
+import en from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
