@@ -17,6 +17,13 @@
   margin: 0;
 }
 
+/* After an install, the page's modules wait while Vite bundles their dependencies. */
+#root:empty::before {
+  content: 'Loading… The first load after an install can take half a minute.';
+  display: block;
+  padding: 16px;
+}
+
 header {
   position: fixed;
   inset: 0 0 auto;
