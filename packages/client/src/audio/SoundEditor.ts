@@ -32,7 +32,8 @@ interface ParameterChange {
 
 type Edit =
   | { kind: 'gesture'; changes: readonly ParameterChange[] }
-  | { kind: 'presetLoad'; before: Sound; after: Sound };
+  /** Undo and redo swap `replacedSound` with the current sound, so later MIDI edits are not lost. */
+  | { kind: 'presetLoad'; replacedSound: Sound };
 
 /** One finger moves both, so their gestures form one undo step. */
 const TOUCH_FIELD_KEYS: readonly ParameterKey[] = ['touchX', 'touchY'];
@@ -109,7 +110,7 @@ export class SoundEditor {
   }
 
   loadPreset(preset: Preset): void {
-    const state = this.store.refreshState();
+    const replacedSound = this.readSound();
     const loadedPreset = convertToLoadedPreset(preset);
     const visualModeIndex = VISUAL_MODES.indexOf(preset.visualMode);
     this.store.sendCommand((unit) =>
@@ -117,12 +118,7 @@ export class SoundEditor {
     );
     this.history = recordEdit(this.history, {
       kind: 'presetLoad',
-      before: {
-        values: state.baseValues.slice(0, PRESET_VALUE_COUNT),
-        loadedPreset: state.loadedPreset,
-        visualModeIndex: state.visualModeIndex
-      },
-      after: { values: loadedPreset.values, loadedPreset, visualModeIndex }
+      replacedSound
     });
     this.store.refreshState();
   }
@@ -152,13 +148,25 @@ export class SoundEditor {
 
   private applyEdit(edit: Edit, side: 'before' | 'after'): void {
     if (edit.kind === 'presetLoad') {
-      this.restoreSound(edit[side]);
+      const currentSound = this.readSound();
+      this.restoreSound(edit.replacedSound);
+      edit.replacedSound = currentSound;
     } else {
       for (const change of edit.changes) {
         this.restoreParameter(change.key, change[side]);
       }
     }
     this.store.refreshState();
+  }
+
+  private readSound(): Sound {
+    const { baseValues, loadedPreset, visualModeIndex } =
+      this.store.refreshState();
+    return {
+      values: baseValues.slice(0, PRESET_VALUE_COUNT),
+      loadedPreset,
+      visualModeIndex
+    };
   }
 
   private restoreSound({ values, loadedPreset, visualModeIndex }: Sound): void {

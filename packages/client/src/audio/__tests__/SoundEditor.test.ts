@@ -68,6 +68,17 @@ describe('undo', () => {
 });
 
 describe('redo', () => {
+  it('restores what the host changed between a preset load and its undo', () => {
+    const { instance, editor } = createEditor();
+    editor.loadPreset(FACTORY_PRESETS[1]!);
+    instance.setHostParameter(SIZE_ADDRESS, 0.875);
+
+    editor.undo();
+    editor.redo();
+
+    expect(instance.getState()).toMatchObject({ size: 0.875 });
+  });
+
   it('repeats a preset load', () => {
     const { instance, editor } = createEditor();
     editor.loadPreset(FACTORY_PRESETS[1]!);
