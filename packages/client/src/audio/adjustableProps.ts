@@ -2,6 +2,7 @@ import {
   constrainValue,
   convertPositionToValue,
   convertValueToPosition,
+  isContinuousScale,
   type ParameterDefinition
 } from '@braidlight/logic';
 import type { TFunction } from 'i18next';
@@ -19,7 +20,7 @@ function stepValue(
   value: number,
   direction: 1 | -1
 ): number {
-  if (parameter.scale !== 'linear' && parameter.scale !== 'logarithmic') {
+  if (!isContinuousScale(parameter.scale)) {
     return constrainValue(parameter, value + direction);
   }
   const position = convertValueToPosition(parameter, value);

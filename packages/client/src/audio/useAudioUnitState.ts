@@ -27,6 +27,10 @@ export function useParameterValue(key: ParameterKey): number {
   );
 }
 
+export function useIsParameterOn(key: ParameterKey): boolean {
+  return useParameterValue(key) === 1;
+}
+
 export function useIsViewVisible(): boolean {
   return useContext(ViewVisibilityContext);
 }

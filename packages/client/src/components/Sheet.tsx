@@ -1,7 +1,6 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Pressable,
   ScrollView,
   StyleSheet,
   View,
@@ -14,6 +13,7 @@ import { RADII, SPACING } from '../configs/theme';
 import { layoutStyles } from '../theme/layoutStyles';
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
 import { IconButton } from './IconButton';
 import { useAnnouncement } from './useAnnouncement';
 import { useSheetMotion, type SheetPresentation } from './useSheetMotion';
@@ -79,13 +79,7 @@ export function Sheet({
       ]}>
       {isDimmed && (
         <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
-          <Pressable
-            testID='sheet-backdrop'
-            accessible={false}
-            tabIndex={-1}
-            onPress={onRequestClose}
-            style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-          />
+          <Backdrop testID='sheet-backdrop' onPress={onRequestClose} />
         </Animated.View>
       )}
       <Animated.View

@@ -2,24 +2,13 @@ import { clamp } from '@braidlight/logic';
 import { useEffect } from 'react';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import {
-  Easing,
-  ReduceMotion,
   useSharedValue,
   withTiming,
-  type SharedValue,
-  type WithTimingConfig
+  type SharedValue
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useIsMotionReduced } from './useIsMotionReduced';
-
-const SLIDE_TIMING: WithTimingConfig = {
-  duration: 220,
-  easing: Easing.out(Easing.cubic)
-};
-const REDUCED_MOTION_TIMING: WithTimingConfig = {
-  reduceMotion: ReduceMotion.Always
-};
+import { useSlideTiming } from './useSlideTiming';
 
 /** In points. A shorter movement is still a tap on a control in the header. */
 const DRAG_THRESHOLD = 8;
@@ -46,7 +35,7 @@ export function useSheetMotion(
   height: number,
   { isOpen, onRequestClose, onClosed }: SheetPresentation
 ): SheetMotion {
-  const timing = useIsMotionReduced() ? REDUCED_MOTION_TIMING : SLIDE_TIMING;
+  const timing = useSlideTiming();
   const hiddenFraction = useSharedValue(1);
 
   useEffect(() => {

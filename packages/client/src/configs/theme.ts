@@ -47,7 +47,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
 };
 
 /** By Orbit index. */
-export const ORBIT_COLORS = ['#ffb86b', '#b79cff'] as const;
+export const ORBIT_COLORS = [darkPalette.grain, darkPalette.ghost] as const;
 
 /** PostScript names, which are also the file names in assets/fonts. */
 export const FONT_FAMILIES = {

@@ -1,7 +1,7 @@
 // The plugin views of one host share a JavaScript runtime, and several can be visible at once.
 // Writes from another process are not reported here: a surface reads them when it appears.
 
-export type StoreKind = 'presets' | 'settings' | 'midiMappings';
+type StoreKind = 'presets' | 'settings' | 'midiMappings';
 
 const listenersByKind: Record<StoreKind, Set<() => void>> = {
   presets: new Set(),

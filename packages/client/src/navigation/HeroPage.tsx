@@ -35,11 +35,11 @@ export function HeroPage({ subtitle, children }: HeroPageProps): ReactElement {
 
   const scrollOffset = useSharedValue(0);
   const trackScrollOffset = useAnimatedScrollHandler(({ contentOffset }) => {
-    scrollOffset.value = contentOffset.y;
+    scrollOffset.set(contentOffset.y);
   });
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(
-      scrollOffset.value,
+      scrollOffset.get(),
       [0, FADE_DISTANCE],
       [0, 1],
       'clamp'

@@ -4,7 +4,7 @@ import { assign, fromCallback, setup } from 'xstate';
 const LEARN_TIMEOUT_SEC = 10;
 
 /** The machine's side effects. */
-export interface MidiLearnEffects {
+interface MidiLearnEffects {
   /** Suspends the mappings and reports the first eligible control. Returns the function that disarms. */
   armLearn: (
     paramKey: ParameterKey,

@@ -1,10 +1,6 @@
-declare module '*.png' {
+declare module '*.jpg' {
   import type { ImageRequireSource } from 'react-native';
 
   const source: ImageRequireSource;
   export default source;
-}
-
-declare module '*.jpg' {
-  export { default } from '*.png';
 }

@@ -13,7 +13,6 @@ export const MIDI_MAPPINGS_STORAGE_KEY = 'midiMappings';
 export const MIDI_CHANNEL_COUNT = 16;
 
 export const MIDI_CONTROL_MODES = ['absolute', 'toggle', 'pickup'] as const;
-export type MidiControlMode = (typeof MIDI_CONTROL_MODES)[number];
 
 const dataByteSchema = z.number().int().min(0).max(127);
 

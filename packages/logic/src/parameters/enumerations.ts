@@ -31,7 +31,6 @@ export const SYNC_DIVISIONS = [
   '4',
   '8'
 ] as const;
-export type SyncDivision = (typeof SYNC_DIVISIONS)[number];
 
 /** Ordered from the most motion to the least. */
 export const VISUAL_MODES = ['expressive', 'calm', 'still'] as const;

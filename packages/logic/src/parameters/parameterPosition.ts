@@ -1,5 +1,5 @@
 // These functions are worklets, because gestures call them on the UI thread.
-import type { ParameterDefinition } from './parameterTable';
+import type { ParameterDefinition, ParameterScale } from './parameterTable';
 
 const MIN_FRAGMENT_MS = 5;
 const MAX_FRAGMENT_MS = 500;
@@ -9,15 +9,23 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
+export function isContinuousScale(scale: ParameterScale): boolean {
+  'worklet';
+  return scale === 'linear' || scale === 'logarithmic';
+}
+
 /** Clamps `value` to the parameter's range, and rounds it if the parameter is discrete. */
 export function constrainValue(
   { min, max, scale }: ParameterDefinition,
   value: number
 ): number {
   'worklet';
-  const isContinuous = scale === 'linear' || scale === 'logarithmic';
   // Rounding the offset from min never yields -0, and rounds halves as the C++ copy does.
-  return clamp(isContinuous ? value : min + Math.round(value - min), min, max);
+  return clamp(
+    isContinuousScale(scale) ? value : min + Math.round(value - min),
+    min,
+    max
+  );
 }
 
 /** Returns the knob position of `value`, from 0 to 1. */

@@ -7,7 +7,7 @@ const UNSAFE_FILE_NAME_PATTERN = /^\.|[/\\:*?"<>|\p{Cc}\p{Cs}]/gu;
 
 const nameCollator = new Intl.Collator('en', { numeric: true });
 
-export type NameError = 'empty' | 'tooLong';
+type NameError = 'empty' | 'tooLong';
 
 export function findNameError(name: string): NameError | null {
   const codePointCount = Array.from(name.trim()).length;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View, type Insets } from 'react-native';
+import { StyleSheet, View, type Insets } from 'react-native';
 
 import { SPACING } from '../../configs/theme';
-import { useTheme } from '../../theme/ThemeProvider';
+import { Backdrop } from '../Backdrop';
 import {
   ConfirmationDialog,
   type ConfirmationOptions
@@ -31,7 +31,6 @@ export function DialogOverlay({
   maxWidth,
   onClose
 }: DialogOverlayProps): ReactElement {
-  const { colors } = useTheme();
   const isNamePrompt = request.kind === 'namePrompt';
 
   function dismissDialog(): void {
@@ -58,17 +57,12 @@ export function DialogOverlay({
       role='dialog'
       aria-modal
       onAccessibilityEscape={dismissDialog}
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}>
+      style={StyleSheet.absoluteFill}>
       {/* A tap outside the name prompt must not discard the typed text. */}
-      {!isNamePrompt && (
-        <Pressable
-          testID='dialog-backdrop'
-          accessible={false}
-          tabIndex={-1}
-          onPress={dismissDialog}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      <Backdrop
+        testID='dialog-backdrop'
+        onPress={isNamePrompt ? undefined : dismissDialog}
+      />
       <View style={[styles.safeArea, insets, !isNamePrompt && styles.centered]}>
         <View style={[styles.dialog, { maxWidth }]}>{renderDialog()}</View>
       </View>

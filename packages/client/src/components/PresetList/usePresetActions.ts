@@ -38,7 +38,7 @@ export function usePresetActions({
       } catch {
         dialogs.showMessage({
           title: t(`presetActions.${action}.failed`),
-          message: t('presetActions.writeFailedAdvice')
+          message: t('common.writeFailedAdvice')
         });
       }
     }
@@ -83,7 +83,7 @@ export function usePresetActions({
         } catch {
           dialogs.showMessage({
             title: t('presetActions.share.failed', { count: presets.length }),
-            message: t('presetActions.writeFailedAdvice')
+            message: t('common.writeFailedAdvice')
           });
           // Another surface may have deleted one of `presets`.
           await reloadPresets();

@@ -16,7 +16,7 @@ export function ReduceMotionRow(): ReactElement {
       updateSettings({ reduceMotion: !reduceMotion });
       showMessage({
         title: t('about.settingFailed'),
-        message: t('about.settingFailedAdvice')
+        message: t('common.writeFailedAdvice')
       });
     }
   }

@@ -5,14 +5,18 @@ import {
   type ParamKey
 } from '@braidlight/logic';
 
-import { useParameterValue } from '../../audio/useAudioUnitState';
+import {
+  useIsParameterOn,
+  useParameterValue
+} from '../../audio/useAudioUnitState';
 
 /** Null while the Orbit is off. */
-export type OrbitTarget = ParamKey | null;
+type OrbitTarget = ParamKey | null;
 
 function useOrbitTarget(orbitIndex: OrbitIndex): OrbitTarget {
-  const isEnabled =
-    useParameterValue(getOrbitParameterKey(orbitIndex, 'Enabled')) === 1;
+  const isEnabled = useIsParameterOn(
+    getOrbitParameterKey(orbitIndex, 'Enabled')
+  );
   const targetIndex = useParameterValue(
     getOrbitParameterKey(orbitIndex, 'Target')
   );

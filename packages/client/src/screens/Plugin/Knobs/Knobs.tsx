@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { useParameterValue } from '../../../audio/useAudioUnitState';
+import { useIsParameterOn } from '../../../audio/useAudioUnitState';
 import type { Frame } from '../layout/frame';
 import { KNOB_KEYS, type KnobLayout } from '../layout/knobLayout';
 import { PanelRegion } from '../PanelRegion';
@@ -18,7 +18,7 @@ export function Knobs({
   layout: { cells, dial, pageButton },
   isFrameCovered
 }: KnobsProps): ReactElement {
-  const isMixLocked = useParameterValue('mixLockEnabled') === 1;
+  const isMixLocked = useIsParameterOn('mixLockEnabled');
   const [isSecondPage, setIsSecondPage] = useState(false);
 
   const firstIndex = pageButton && isSecondPage ? cells.length : 0;

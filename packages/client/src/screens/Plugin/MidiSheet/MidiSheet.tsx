@@ -1,5 +1,5 @@
 import { PARAM_KEYS, PARAMETERS, PRESET_VALUE_COUNT } from '@braidlight/logic';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

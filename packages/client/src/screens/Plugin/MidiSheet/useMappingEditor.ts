@@ -67,8 +67,8 @@ export function useMappingEditor(): MappingEditor {
         updateMappings(update);
       } catch {
         showMessage({
-          title: t('midiSheet.saveFailed.title'),
-          message: t('midiSheet.saveFailed.message')
+          title: t('midiSheet.saveFailed'),
+          message: t('common.writeFailedAdvice')
         });
       }
     },

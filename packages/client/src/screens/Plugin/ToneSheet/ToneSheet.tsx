@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useParameterValue } from '../../../audio/useAudioUnitState';
+import { useIsParameterOn } from '../../../audio/useAudioUnitState';
 import { useEditParameters } from '../../../audio/useEditParameters';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -13,7 +13,7 @@ import { SwitchRow } from '../../../components/SwitchRow';
 export function ToneSheet(placement: SheetPlacement): ReactElement {
   const { t } = useTranslation();
   const editParameters = useEditParameters();
-  const isMixLocked = useParameterValue('mixLockEnabled') === 1;
+  const isMixLocked = useIsParameterOn('mixLockEnabled');
 
   return (
     <Sheet {...placement} title={t('toneSheet.title')}>

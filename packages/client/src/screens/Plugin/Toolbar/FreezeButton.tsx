@@ -7,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useParameterValue } from '../../../audio/useAudioUnitState';
+import { useIsParameterOn } from '../../../audio/useAudioUnitState';
 import { useEditParameters } from '../../../audio/useEditParameters';
 import { OPACITIES, PALETTES } from '../../../configs/theme';
 import { TOOLBAR_TARGET_STYLE, ToolbarItem } from './ToolbarItem';
@@ -22,7 +22,7 @@ const MAX_PRESS_DURATION_MS = 60_000;
 export function FreezeButton(): ReactElement {
   const { t } = useTranslation();
   const editParameters = useEditParameters();
-  const isFrozen = useParameterValue('freezeEnabled') === 1;
+  const isFrozen = useIsParameterOn('freezeEnabled');
   const isPressed = useSharedValue(false);
   const label = t('parameters.freezeEnabled');
 

@@ -7,7 +7,7 @@ import type { IconName } from '../../../configs/icons';
 import { MIN_TOUCH_TARGET, RADII } from '../../../configs/theme';
 import { PANEL_COLORS } from '../panelColors';
 
-export interface ToolbarItemProps {
+interface ToolbarItemProps {
   icon: IconName;
   label: string;
   color?: string;

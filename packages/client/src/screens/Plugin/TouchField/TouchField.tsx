@@ -10,7 +10,7 @@ import Animated, {
 import { getBaseValue } from '../../../audio/AudioUnitStore';
 import { useAudioUnitState } from '../../../audio/useAudioUnitState';
 import { useParameterControl } from '../../../audio/useParameterControl';
-import { useIsMotionReduced } from '../../../components/useIsMotionReduced';
+import { useSlideTiming } from '../../../components/useSlideTiming';
 import { RADII } from '../../../configs/theme';
 import { PANEL_COLORS } from '../panelColors';
 import { FieldCanvas } from './FieldCanvas';
@@ -18,8 +18,6 @@ import { FieldLabels } from './FieldLabels';
 import { useBraidMotion } from './useBraidMotion';
 import { useFieldGesture } from './useFieldGesture';
 import { useVisualStyle } from './useVisualStyle';
-
-const SCALE_DURATION_MS = 220;
 
 interface TouchFieldProps {
   sideLength: number;
@@ -43,9 +41,9 @@ export function TouchField({
   );
   const visualStyle = useVisualStyle();
   const motion = useBraidMotion(visualStyle);
-  const duration = useIsMotionReduced() ? 0 : SCALE_DURATION_MS;
+  const timing = useSlideTiming();
   const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: withTiming(scale, { duration }) }]
+    transform: [{ scale: withTiming(scale, timing) }]
   }));
 
   return (
