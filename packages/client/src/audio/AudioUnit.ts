@@ -47,7 +47,7 @@ export interface AudioUnit {
 
   /** Applies the preset's values in one step, but for a locked Mix, and makes it the loaded preset. */
   loadPreset(preset: LoadedPreset, visualModeIndex: number): void;
-  /** Replaces the loaded preset and leaves the sound alone: after a save, rename, delete or undo. */
+  /** Replaces the loaded preset and changes no value: after a save, rename, delete or undo. */
   setLoadedPreset(preset: LoadedPreset | null): void;
   /** Applies `PRESET_VALUE_COUNT` values in one step, but for a locked Mix. The loaded preset stays. */
   restoreValues(values: readonly number[]): void;

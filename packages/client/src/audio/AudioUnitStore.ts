@@ -23,7 +23,7 @@ interface PendingWrite {
 /** One view's copy of its instance's state. Every command passes through it, so that it can count them. */
 export class AudioUnitStore {
   private readonly listeners = new Set<() => void>();
-  private readonly heldAddresses = new Set<number>();
+  private readonly gestureAddresses = new Set<number>();
   private readonly pendingWrites = new Map<number, PendingWrite>();
   private sentCommandCount: number;
   private state: AudioUnitState;
@@ -56,8 +56,8 @@ export class AudioUnitStore {
     return this.state;
   }
 
-  isHeld(address: number): boolean {
-    return this.heldAddresses.has(address);
+  isGestureActive(address: number): boolean {
+    return this.gestureAddresses.has(address);
   }
 
   /**
@@ -70,8 +70,8 @@ export class AudioUnitStore {
   }
 
   setParameter(address: number, value: number): void {
-    const commandCount = this.sendCommand((unit) =>
-      unit.setParameter(address, value)
+    const commandCount = this.sendCommand((audioUnit) =>
+      audioUnit.setParameter(address, value)
     );
     this.pendingWrites.set(address, {
       value: Math.fround(value),
@@ -80,13 +80,13 @@ export class AudioUnitStore {
   }
 
   beginGesture(address: number): void {
-    this.heldAddresses.add(address);
-    this.sendCommand((unit) => unit.beginGesture(address));
+    this.gestureAddresses.add(address);
+    this.sendCommand((audioUnit) => audioUnit.beginGesture(address));
   }
 
   endGesture(address: number): void {
-    this.heldAddresses.delete(address);
-    this.sendCommand((unit) => unit.endGesture(address));
+    this.gestureAddresses.delete(address);
+    this.sendCommand((audioUnit) => audioUnit.endGesture(address));
   }
 
   setMidiMappings(mappingsJson: string): void {
@@ -101,7 +101,10 @@ export class AudioUnitStore {
       appliedCommandCount
     );
     for (const [address, { commandCount }] of this.pendingWrites) {
-      if (commandCount <= appliedCommandCount && !this.isHeld(address)) {
+      if (
+        commandCount <= appliedCommandCount &&
+        !this.isGestureActive(address)
+      ) {
         this.pendingWrites.delete(address);
       }
     }

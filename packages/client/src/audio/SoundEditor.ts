@@ -46,7 +46,7 @@ function isUndoable({ key, before, after }: ParameterChange): boolean {
   );
 }
 
-/** Applies the user's edits to an instance, brackets them for the host and keeps their undo history. */
+/** Applies the user's edits to an instance, reports them to the host as gestures and keeps their undo history. */
 export class SoundEditor {
   private history: UndoHistory<Edit> = EMPTY_UNDO_HISTORY;
   private readonly activeChanges = new Map<ParameterKey, ParameterChange>();
@@ -113,8 +113,8 @@ export class SoundEditor {
     const replacedSound = this.readSound();
     const loadedPreset = convertToLoadedPreset(preset);
     const visualModeIndex = VISUAL_MODES.indexOf(preset.visualMode);
-    this.store.sendCommand((unit) =>
-      unit.loadPreset(loadedPreset, visualModeIndex)
+    this.store.sendCommand((audioUnit) =>
+      audioUnit.loadPreset(loadedPreset, visualModeIndex)
     );
     this.history = recordEdit(this.history, {
       kind: 'presetLoad',
@@ -170,9 +170,13 @@ export class SoundEditor {
   }
 
   private restoreSound({ values, loadedPreset, visualModeIndex }: Sound): void {
-    this.store.sendCommand((unit) => unit.restoreValues(values));
-    this.store.sendCommand((unit) => unit.setLoadedPreset(loadedPreset));
-    this.store.sendCommand((unit) => unit.setVisualMode(visualModeIndex));
+    this.store.sendCommand((audioUnit) => audioUnit.restoreValues(values));
+    this.store.sendCommand((audioUnit) =>
+      audioUnit.setLoadedPreset(loadedPreset)
+    );
+    this.store.sendCommand((audioUnit) =>
+      audioUnit.setVisualMode(visualModeIndex)
+    );
   }
 
   /** A parameter with an active gesture keeps following that gesture. */

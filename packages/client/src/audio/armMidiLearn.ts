@@ -12,8 +12,8 @@ export function armMidiLearn(
   paramKey: ParameterKey,
   onControl: (control: MidiControl) => void
 ): () => void {
-  const commandCount = store.sendCommand((unit) =>
-    unit.startMidiLearn(PARAMETERS_BY_KEY[paramKey].address)
+  const commandCount = store.sendCommand((audioUnit) =>
+    audioUnit.startMidiLearn(PARAMETERS_BY_KEY[paramKey].address)
   );
   const unsubscribe = store.subscribe(() => {
     const { appliedCommandCount, learnedMidiControl } = store.getState();
@@ -25,6 +25,6 @@ export function armMidiLearn(
   });
   return () => {
     unsubscribe();
-    store.sendCommand((unit) => unit.stopMidiLearn());
+    store.sendCommand((audioUnit) => audioUnit.stopMidiLearn());
   };
 }

@@ -25,19 +25,19 @@ export interface LiveValues {
 }
 
 /**
- * Returns a shared value that follows `selectValue`, except while `isHeld` says that the UI thread
+ * Returns a shared value that follows `selectValue`, except during a gesture, when the UI thread
  * writes it. Only changes are written, since each write crosses threads and can redraw a canvas.
  */
 function createLiveValue(
   store: AudioUnitStore,
   selectValue: (state: AudioUnitState) => number,
-  isHeld?: () => boolean
+  isGestureActive?: () => boolean
 ): SharedValue<number> {
   // Reading a shared value blocks on the UI thread, so the comparison uses this copy.
   let writtenValue: number | null = selectValue(store.getState());
   const sharedValue = makeMutable(writtenValue);
   store.subscribe(() => {
-    const value = isHeld?.() ? null : selectValue(store.getState());
+    const value = isGestureActive?.() ? null : selectValue(store.getState());
     if (value !== null && value !== writtenValue) {
       sharedValue.set(value);
     }
@@ -54,7 +54,7 @@ export function createLiveValues(store: AudioUnitStore): LiveValues {
       store,
       (state) =>
         convertValueToPosition(parameter, getBaseValue(state, parameter)),
-      () => store.isHeld(parameter.address)
+      () => store.isGestureActive(parameter.address)
     )
   ]);
   const modulatedPositions = PARAM_KEYS.map((key) => [

@@ -23,7 +23,7 @@ interface LoadedPresetControl {
   loadNextPreset: () => void;
   /** Returns what a save stores: base values, never modulated ones. */
   getCurrentContent: () => PresetContent;
-  /** Makes a preset that was just written the loaded one, and leaves the sound alone. */
+  /** Makes a preset that was just written the loaded one, and changes no value. */
   markPresetSaved: (preset: Preset) => void;
 }
 
@@ -62,8 +62,8 @@ export function useLoadedPreset(): LoadedPresetControl {
 
   const markPresetSaved = useCallback(
     (preset: Preset) => {
-      store.sendCommand((unit) =>
-        unit.setLoadedPreset(convertToLoadedPreset(preset))
+      store.sendCommand((audioUnit) =>
+        audioUnit.setLoadedPreset(convertToLoadedPreset(preset))
       );
       store.refreshState();
       updateSettings({ lastPresetId: preset.id });

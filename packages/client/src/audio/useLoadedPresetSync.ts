@@ -24,7 +24,7 @@ export function useLoadedPresetSync(): void {
       return undefined;
     }
     let isCurrent = true;
-    // The listing can be older than the loaded preset, as after a save, so the files decide.
+    // The listing can be older than the loaded preset, as after a save, so list the files again.
     library.store.list().then(
       ({ userPresets }) => {
         const preset = userPresets.find(({ id }) => id === loadedPreset.id);
@@ -34,13 +34,15 @@ export function useLoadedPresetSync(): void {
           !isUpToDate &&
           store.refreshState().loadedPreset === loadedPreset
         ) {
-          store.sendCommand((unit) =>
-            unit.setLoadedPreset(preset ? convertToLoadedPreset(preset) : null)
+          store.sendCommand((audioUnit) =>
+            audioUnit.setLoadedPreset(
+              preset ? convertToLoadedPreset(preset) : null
+            )
           );
           store.refreshState();
         }
       },
-      // A store that cannot be listed does not show that the preset is gone.
+      // A failed listing is no evidence of a deletion, so the loaded preset stays.
       () => undefined
     );
     return () => {

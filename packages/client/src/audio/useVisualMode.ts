@@ -37,8 +37,8 @@ export function useVisualMode(): VisualModeControl {
   function cycleVisualMode(): void {
     const nextMode = NEXT_VISUAL_MODES[visualMode];
     updateSettings({ visualMode: nextMode });
-    store.sendCommand((unit) =>
-      unit.setVisualMode(VISUAL_MODES.indexOf(nextMode))
+    store.sendCommand((audioUnit) =>
+      audioUnit.setVisualMode(VISUAL_MODES.indexOf(nextMode))
     );
     store.refreshState();
   }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../configs/theme';
 import { AppText } from './AppText';
 
-/** A line of explanation beneath a `ControlRow`. */
+/** A line of explanation beneath a row of a card. */
 export function RowHint({ children }: { children: ReactNode }): ReactElement {
   return (
     <AppText variant='detail' color='secondaryText' style={styles.hint}>

@@ -41,7 +41,10 @@ function selectEvent({ event }: { event: MappingParams }): MappingParams {
 }
 
 const saveMapping = { type: 'saveMapping', params: selectEvent } as const;
-const askToReassign = { type: 'askToReassign', params: selectEvent } as const;
+const requestReassignment = {
+  type: 'requestReassignment',
+  params: selectEvent
+} as const;
 const hasConflict = { type: 'hasConflict', params: selectEvent } as const;
 
 /** Learns or edits one mapping, and asks before it takes a control from another parameter. */
@@ -70,7 +73,7 @@ export const midiLearnMachine = setup({
   actions: {
     saveMapping: ({ context }, { mapping }: MappingParams) =>
       context.effects.saveMapping(mapping),
-    askToReassign: ({ context, self }, { mapping }: MappingParams) => {
+    requestReassignment: ({ context, self }, { mapping }: MappingParams) => {
       void context.effects.confirmReassignment(mapping).then((isConfirmed) => {
         self.send(
           isConfirmed ? { type: 'confirm', mapping } : { type: 'decline' }
@@ -94,7 +97,11 @@ export const midiLearnMachine = setup({
       }))
     },
     submit: [
-      { guard: hasConflict, target: '.confirming', actions: askToReassign },
+      {
+        guard: hasConflict,
+        target: '.confirming',
+        actions: requestReassignment
+      },
       { target: '.idle', actions: saveMapping }
     ],
     confirm: { target: '.idle', actions: saveMapping },
@@ -121,7 +128,7 @@ export const midiLearnMachine = setup({
             submit: {
               guard: hasConflict,
               target: 'confirming',
-              actions: askToReassign
+              actions: requestReassignment
             },
             cancel: '#midiLearn.idle'
           }

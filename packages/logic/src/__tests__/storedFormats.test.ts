@@ -38,17 +38,17 @@ const ORBIT_FIELDS = [
 ];
 
 describe('format version 1', () => {
-  it('opens a preset file whole', () => {
+  it('parses every field of a preset file', () => {
     expect(parsePresetFile(JSON.stringify(presetSample))).toEqual(presetSample);
   });
 
-  it('opens settings whole', () => {
+  it('parses every field of settings', () => {
     const settings = parseSettings(JSON.stringify(settingsSample));
 
     expect(JSON.parse(serializeSettings(settings))).toEqual(settingsSample);
   });
 
-  it('opens MIDI mappings whole', () => {
+  it('parses every field of MIDI mappings', () => {
     const mappings = parseMidiMappings(JSON.stringify(mappingsSample));
 
     expect(JSON.parse(serializeMidiMappings(mappings))).toEqual(mappingsSample);

@@ -24,7 +24,7 @@ describe('undo', () => {
     expect(instance.getState()).toMatchObject({ mix: 0.75 });
   });
 
-  it('leaves alone what the host automated after the gesture', () => {
+  it('keeps a value that the host automated after the gesture', () => {
     const { instance, editor } = createEditor();
     editor.editParameters({ mix: 0.75 });
     instance.setHostParameter(SIZE_ADDRESS, 0.25);
@@ -34,7 +34,7 @@ describe('undo', () => {
     expect(instance.getState()).toMatchObject({ size: 0.25 });
   });
 
-  it('leaves alone a parameter that has an active gesture', () => {
+  it('skips a parameter that has an active gesture', () => {
     const { instance, editor } = createEditor();
     editor.editParameters({ mix: 0.75 });
     editor.beginGesture('mix');

@@ -123,7 +123,7 @@ describe('the loaded preset', () => {
 });
 
 describe('the visual mode', () => {
-  it("stays at the user's setting when a livelier preset loads", async () => {
+  it("stays at the user's setting when an Expressive preset loads", async () => {
     await renderPlugin();
     await pressButton('Visuals: Expressive');
     await pressButton('Visuals: Calm');

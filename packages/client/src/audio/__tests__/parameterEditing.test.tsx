@@ -28,7 +28,7 @@ function renderDefaults() {
   return renderPlugin({ instance: createUntitledInstance() });
 }
 
-async function holdMixAt55Percent() {
+async function startMixDragTo55Percent() {
   const drag = await startDrag('knob-mix');
   await drag.moveFinger(QUARTER_TURN);
   return drag;
@@ -42,9 +42,9 @@ async function adjustControl(label: string, actionName: string) {
 }
 
 describe('a drag', () => {
-  it('ignores host automation while the control is held', async () => {
+  it('ignores host automation until its release', async () => {
     const { instance } = await renderDefaults();
-    await holdMixAt55Percent();
+    await startMixDragTo55Percent();
 
     await automateParameter(instance, 'mix', 0.9);
 
@@ -66,7 +66,7 @@ describe('a drag', () => {
 
   it('ends on its own value after the host wrote another', async () => {
     const { instance } = await renderDefaults();
-    const { endDrag } = await holdMixAt55Percent();
+    const { endDrag } = await startMixDragTo55Percent();
     await automateParameter(instance, 'mix', 0.9);
 
     await endDrag();
@@ -95,7 +95,7 @@ describe('a drag', () => {
 
   it('ends its gesture when the view unmounts', async () => {
     const { instance } = await renderDefaults();
-    await holdMixAt55Percent();
+    await startMixDragTo55Percent();
 
     screen.unmount();
 
@@ -156,7 +156,7 @@ describe('VoiceOver', () => {
 describe('undo', () => {
   it('reverts a whole drag', async () => {
     const { instance } = await renderDefaults();
-    const { moveFinger, endDrag } = await holdMixAt55Percent();
+    const { moveFinger, endDrag } = await startMixDragTo55Percent();
     await moveFinger({ translationY: -80 });
     await endDrag();
 

@@ -10,7 +10,7 @@ import type { ColorName } from '../../configs/theme';
 import { useTheme } from '../../theme/ThemeProvider';
 
 const BAR_WIDTH = 3;
-/** The envelope's time constant at the shortest and the longest Decay, as a fraction of the width. Chosen by eye. */
+/** The envelope's time constant at the shortest and the longest Decay, as a fraction of the width. Tuned from renderings. */
 const MIN_TIME_CONSTANT = 0.1;
 const MAX_TIME_CONSTANT = 3;
 

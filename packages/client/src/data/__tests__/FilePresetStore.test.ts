@@ -2,7 +2,7 @@ import { convertValuesToPresetContent } from '@braidlight/logic';
 
 import { createMemoryPresetStore } from '../../../test/fakeServices';
 import { FACTORY_PRESETS } from '../factoryPresets';
-import { content, createStoreWithPreset } from './storeWithPreset';
+import { defaultContent, createStoreWithPreset } from './storeWithPreset';
 
 const otherContent = convertValuesToPresetContent([1], 'still');
 const factoryPreset = FACTORY_PRESETS[0]!;
@@ -20,8 +20,8 @@ describe('save', () => {
     const { store } = await createStoreWithPreset();
 
     const presets = await Promise.all([
-      store.save('Pad', content),
-      store.save('Pad', content)
+      store.save('Pad', defaultContent),
+      store.save('Pad', defaultContent)
     ]);
 
     expect(presets).toMatchObject([{ name: 'Pad 2' }, { name: 'Pad 3' }]);
@@ -31,8 +31,8 @@ describe('save', () => {
     const store = createMemoryPresetStore();
 
     const results = await Promise.allSettled([
-      store.save('', content),
-      store.save('Pad', content)
+      store.save('', defaultContent),
+      store.save('Pad', defaultContent)
     ]);
 
     expect(results).toMatchObject([
@@ -51,7 +51,7 @@ describe('rename', () => {
 
   it('appends " 2" to the name of another preset', async () => {
     const { store } = await createStoreWithPreset();
-    const { id } = await store.save('Lead', content);
+    const { id } = await store.save('Lead', defaultContent);
 
     expect((await store.rename(id, 'Pad')).name).toBe('Pad 2');
   });
@@ -113,7 +113,7 @@ describe('a factory preset', () => {
 
   it.each([
     ['rename', () => store.rename(factoryPreset.id, 'Pad')],
-    ['overwrite', () => store.overwrite(factoryPreset.id, content)],
+    ['overwrite', () => store.overwrite(factoryPreset.id, defaultContent)],
     ['delete', () => store.delete(factoryPreset.id)]
   ])('rejects %s', async (_name, editPreset) => {
     await expect(editPreset()).rejects.toThrow('read-only');

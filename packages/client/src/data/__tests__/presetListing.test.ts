@@ -1,5 +1,5 @@
 import { createMemoryPresetStore } from '../../../test/fakeServices';
-import { content, createStoreWithPreset } from './storeWithPreset';
+import { defaultContent, createStoreWithPreset } from './storeWithPreset';
 
 describe('list', () => {
   it('shows what another store saved in the same directory', async () => {
@@ -64,7 +64,9 @@ describe('list', () => {
       (_, index) => `Pad ${index}`
     );
     await Promise.all(
-      [...expectedNames].reverse().map((name) => store.save(name, content))
+      [...expectedNames]
+        .reverse()
+        .map((name) => store.save(name, defaultContent))
     );
 
     const { userPresets } = await store.list();

@@ -3,10 +3,10 @@ import { convertValuesToPresetContent } from '@braidlight/logic';
 import { createMemoryPresetStore } from '../../../test/fakeServices';
 import { MemoryFileSystem } from '../../../test/MemoryFileSystem';
 
-export const content = convertValuesToPresetContent([], 'calm');
+export const defaultContent = convertValuesToPresetContent([], 'calm');
 
 export async function createStoreWithPreset() {
   const fileSystem = new MemoryFileSystem();
   const store = createMemoryPresetStore(fileSystem);
-  return { fileSystem, store, preset: await store.save('Pad', content) };
+  return { fileSystem, store, preset: await store.save('Pad', defaultContent) };
 }

@@ -3,7 +3,7 @@ import packageNotices from '../../../assets/packageNotices.json';
 
 export type LicenseId = keyof typeof licenses;
 
-interface Work {
+interface LicensedWork {
   name: string;
   copyright: string;
 }
@@ -11,7 +11,7 @@ interface Work {
 interface License {
   name: string;
   /** The fonts, icons, native libraries and copyright lines that `npm run generate:licenses` cannot find. */
-  works: readonly Work[];
+  works: readonly LicensedWork[];
   paragraphs: readonly string[];
 }
 
@@ -20,6 +20,6 @@ export const LICENSES: Record<LicenseId, License> = licenses;
 export const LICENSE_IDS = Object.keys(licenses) as LicenseId[];
 
 /** Returns the bundled npm packages under a license. */
-export function getLicensedPackages(licenseId: LicenseId): Work[] {
+export function getLicensedPackages(licenseId: LicenseId): LicensedWork[] {
   return packageNotices.filter(({ license }) => license === licenseId);
 }

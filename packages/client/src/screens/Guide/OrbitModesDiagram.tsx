@@ -16,7 +16,7 @@ const PHASES = Array.from(
   (_, pointIndex) => (2 * Math.PI * CYCLE_COUNT * pointIndex) / POINT_COUNT
 );
 
-/** Illustrations of each mode, from -1 to 1, with coefficients chosen by eye. */
+/** Illustrations of each mode, from -1 to 1, with coefficients tuned from renderings. */
 const WAVEFORMS: Record<
   OrbitMode,
   { color: string; computeValue: (phase: number) => number }

@@ -39,7 +39,7 @@ function PanelWithSheets({ viewSize }: { viewSize: Size }): ReactElement {
           {sheetName === 'presets' && (
             <PresetsSheet
               {...placement}
-              showUndoRedo={
+              hasUndoRedo={
                 !layout.undoRedo ||
                 isBehindSheet(layout.undoRedo, layout, placement.frame)
               }

@@ -11,7 +11,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 /** A finger that moves farther is dragging, so two quick adjustments do not reset the control. */
 const MAX_TAP_DISTANCE = 16;
 const MAX_TAP_DURATION_MS = 250;
-/** Between the two taps. Gesture Handler's default on iOS, 200 ms, misses an unhurried double-tap. */
+/** Between the two taps. Gesture Handler's default on iOS, 200 ms, misses a slow double-tap. */
 const MAX_TAP_INTERVAL_MS = 300;
 
 interface ControlGestureOptions {

@@ -95,7 +95,9 @@ export function useMappingEditor(): MappingEditor {
           confirmLabel: t('midiSheet.reassign.confirm')
         }),
       saveMapping: (mapping) =>
-        applyUpdate((stored) => assignMidiMapping(stored, mapping))
+        applyUpdate((storedMappings) =>
+          assignMidiMapping(storedMappings, mapping)
+        )
     }
   });
 
@@ -118,8 +120,8 @@ export function useMappingEditor(): MappingEditor {
         }
       },
       clearMapping: (key) =>
-        applyUpdate((stored) =>
-          stored.filter(({ paramKey }) => paramKey !== key)
+        applyUpdate((storedMappings) =>
+          storedMappings.filter(({ paramKey }) => paramKey !== key)
         )
     }),
     [applyUpdate, reloadMappings, send]

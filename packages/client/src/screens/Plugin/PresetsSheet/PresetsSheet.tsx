@@ -16,12 +16,12 @@ import { usePresetSaving } from './usePresetSaving';
 const FULL_HEADER_WIDTH = 380;
 
 interface PresetsSheetProps extends SheetPlacement {
-  /** For a view whose preset bar has no room for them. */
-  showUndoRedo: boolean;
+  /** True if the main panel has no Undo and Redo, or if this sheet covers them. */
+  hasUndoRedo: boolean;
 }
 
 export function PresetsSheet({
-  showUndoRedo,
+  hasUndoRedo,
   ...placement
 }: PresetsSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function PresetsSheet({
   const { overwritePreset } = usePresetActions({
     onOverwritePreset: writeSoundToPreset
   });
-  const hasAllButtons = showUndoRedo && modifiedUserPreset !== undefined;
+  const hasAllButtons = hasUndoRedo && modifiedUserPreset !== undefined;
 
   return (
     <Sheet
@@ -41,7 +41,7 @@ export function PresetsSheet({
       isScrollable={false}
       headerContent={
         <View style={styles.buttons}>
-          {showUndoRedo && <UndoRedoButtons />}
+          {hasUndoRedo && <UndoRedoButtons />}
           {modifiedUserPreset && (
             <Button
               isCompact

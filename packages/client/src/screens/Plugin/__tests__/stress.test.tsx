@@ -12,7 +12,6 @@ import {
   renderPlugin
 } from '../../../../test/renderPlugin';
 import { PluginRoot } from '../../../app/PluginRoot';
-import { FACTORY_PRESETS } from '../../../data/factoryPresets';
 import { createPlayingInstance, playFrames } from './hostPlayback';
 
 installFakeFrames();
@@ -29,7 +28,7 @@ it('shows the last of 200 presets loaded at 20 per second during playback', asyn
   }
 
   // 200 steps from an untitled sound end on the 13th of 17 presets.
-  expectTitle(FACTORY_PRESETS[12]!.name);
+  expectTitle('Paper Moths');
 });
 
 describe('with storage that refuses writes', () => {

@@ -95,7 +95,10 @@ function computeDialLayout(cell: Size, radius: number): DialLayout {
 }
 
 /** Centers in `area` whichever of `grids` has the largest dials. */
-function fitGrid(area: Size, grids: Grid[]): Omit<KnobLayout, 'pageButton'> {
+function computeGridLayout(
+  area: Size,
+  grids: Grid[]
+): Omit<KnobLayout, 'pageButton'> {
   const grid = grids.reduce((bestGrid, candidate) =>
     computeDialRadius(area, candidate) > computeDialRadius(area, bestGrid)
       ? candidate
@@ -121,13 +124,16 @@ function fitGrid(area: Size, grids: Grid[]): Omit<KnobLayout, 'pageButton'> {
 }
 
 export function computeKnobLayout(area: Size): KnobLayout {
-  const singlePage = fitGrid(area, SINGLE_PAGE_GRIDS);
+  const singlePage = computeGridLayout(area, SINGLE_PAGE_GRIDS);
   if (singlePage.dial.radius >= MIN_DIAL_RADIUS) {
     return { ...singlePage, pageButton: null };
   }
   const gridWidth = area.width - MIN_TOUCH_TARGET;
   return {
-    ...fitGrid({ width: gridWidth, height: area.height }, TWO_PAGE_GRIDS),
+    ...computeGridLayout(
+      { width: gridWidth, height: area.height },
+      TWO_PAGE_GRIDS
+    ),
     pageButton: createFrameFromEdges(gridWidth, 0, area.width, area.height)
   };
 }

@@ -16,7 +16,7 @@ const MARGIN_RATIO = 0.027;
 const MIN_COMBINED_HEADER_WIDTH = 484;
 /** The same with Undo and Redo. */
 const FULL_HEADER_WIDTH = 620;
-/** Below this height, a larger field is worth more than Undo and Redo in the header. */
+/** Below this height, a full-height field has priority over Undo and Redo in the header. */
 const SHORT_VIEW_HEIGHT = 260;
 /** Below this height, a field above the knobs would be smaller than one beside them. */
 const MIN_TALL_VIEW_HEIGHT = 400;

@@ -19,7 +19,7 @@ const SHEET_HEIGHTS: Record<SheetName, number> = {
 };
 /** Sheets are designed for the narrowest view. */
 const MIN_SHEET_WIDTH = 320;
-/** A smaller field is not worth the rows that it takes from a sheet. */
+/** If the field would shrink below this, the sheet fills the view instead. */
 const MIN_FIELD_SIDE_LENGTH = 120;
 
 export interface SheetLayout {

@@ -158,7 +158,7 @@ describe('import from the picker', () => {
     );
   });
 
-  it('does not blame a valid file for a failed write', async () => {
+  it('reports a failed write as a save error, not as an invalid file', async () => {
     const { services } = await openPresetsTab();
     services.fileSystem.isReadOnly = true;
 

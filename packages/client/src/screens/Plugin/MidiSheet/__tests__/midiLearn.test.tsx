@@ -137,7 +137,7 @@ describe('learning a control that is already mapped', () => {
     expect(readMidiMappings(storage)).toEqual([MIX_MAPPING]);
   });
 
-  it('keeps the control from moving its old parameter during the question', async () => {
+  it('keeps the control from moving its old parameter during the confirmation', async () => {
     const { instance, sendControlChange } = await renderReassignment();
 
     await sendControlChange(21, 127);
@@ -145,7 +145,7 @@ describe('learning a control that is already mapped', () => {
     expect(getParameter(instance, 'mix')).toBeCloseTo(0.3);
   });
 
-  it('resumes the mappings when the view hides during the question', async () => {
+  it('resumes the mappings when the view hides during the confirmation', async () => {
     const view = await renderReassignment();
 
     await view.setVisibility(false);
