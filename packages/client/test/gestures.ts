@@ -3,6 +3,7 @@ import type { PanGestureActiveEvent } from 'react-native-gesture-handler';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceFrames } from './frames';
+import { fireLayout } from './interactions';
 
 type DragEvent = Partial<
   Pick<
@@ -12,7 +13,7 @@ type DragEvent = Partial<
 >;
 
 /** A slider of this width has a track of 100 points, so a point is one percent of its range. */
-const SLIDER_WIDTH = 122;
+const SLIDER_SIZE = { width: 122, height: 44 };
 
 async function fireGestureEvents(fireEvents: () => void) {
   await act(async () => fireEvents());
@@ -50,9 +51,7 @@ export async function performTap(gestureTestId: string, event: DragEvent = {}) {
 }
 
 export function layOutSlider(testId: string) {
-  fireEvent(screen.getByTestId(testId), 'layout', {
-    nativeEvent: { layout: { width: SLIDER_WIDTH } }
-  });
+  fireLayout(screen.getByTestId(testId), SLIDER_SIZE);
 }
 
 /** Drags a slider by `percent` of its range. */

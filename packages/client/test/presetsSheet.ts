@@ -2,7 +2,8 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createMemoryPresetStore } from './fakeServices';
 import { advanceFrames } from './frames';
-import { openSheet, pressButton, renderPlugin } from './renderPlugin';
+import { pressControls } from './interactions';
+import { openSheet, renderPlugin } from './renderPlugin';
 
 export function getSheet() {
   return within(screen.getByTestId('sheet'));
@@ -24,15 +25,14 @@ export function openPresetMenu(name: string) {
 }
 
 export async function saveAs(name: string) {
-  await pressButton('Save as');
+  await pressControls('Save as');
   fireEvent.changeText(screen.getByLabelText('Preset name'), name);
-  await pressButton('Save');
+  await pressControls('Save');
 }
 
 export async function deletePreset(name: string) {
   openPresetMenu(name);
-  await pressButton('Delete');
-  await pressButton('Delete');
+  await pressControls('Delete', 'Delete');
 }
 
 export async function renderPresetsSheet() {

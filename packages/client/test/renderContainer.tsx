@@ -22,14 +22,6 @@ export async function flushPromises() {
   await act(async () => {});
 }
 
-/** Presses the controls with these accessibility labels, in order. */
-export async function pressControls(...labels: (string | RegExp)[]) {
-  for (const label of labels) {
-    fireEvent.press(screen.getByLabelText(label));
-    await flushPromises();
-  }
-}
-
 /**
  * Renders the container app, and `sibling` (a plugin view over the same services) beside it.
  * The queries of `app` see the container app only.

@@ -7,6 +7,7 @@ import { PluginRoot } from '../src/app/PluginRoot';
 import type { ParameterValues } from '../src/audio/SoundEditor';
 import { createFakeServices } from './fakeServices';
 import { advanceFrames, advanceTime } from './frames';
+import { fireLayout, pressControls } from './interactions';
 
 /** Longer than a sheet's slide. */
 export const SHEET_SLIDE_MS = 300;
@@ -28,9 +29,7 @@ export async function layOutPlugin(size = SMALLEST_SIZE) {
     includeHiddenElements: true
   });
   for (const view of views) {
-    fireEvent(view, 'layout', {
-      nativeEvent: { layout: { x: 0, y: 0, ...size } }
-    });
+    fireLayout(view, size);
   }
   await advanceFrames();
 }
@@ -83,12 +82,6 @@ export function getReadout(key: ParameterKey) {
   );
 }
 
-/** Presses the element that has the accessibility label `label`. */
-export async function pressButton(label: string | RegExp) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceFrames();
-}
-
 export async function openSheet(name: 'Presets' | 'Orbits' | 'MIDI' | 'Tone') {
   fireEvent.press(
     name === 'Presets'
@@ -99,6 +92,6 @@ export async function openSheet(name: 'Presets' | 'Orbits' | 'MIDI' | 'Tone') {
 }
 
 export async function closeSheet() {
-  await pressButton('Close');
+  await pressControls('Close');
   await advanceTime(SHEET_SLIDE_MS);
 }

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createPluginInstance } from '../../../../../dev/addon/createPluginInstance';
 import { advanceFrames, installFakeFrames } from '../../../test/frames';
+import { pressControls } from '../../../test/interactions';
 import {
   deletePreset,
   expectTitle,
@@ -12,7 +13,6 @@ import {
 import {
   automateParameter,
   createUntitledInstance,
-  pressButton,
   renderPlugin
 } from '../../../test/renderPlugin';
 
@@ -21,9 +21,9 @@ installFakeFrames();
 describe('the arrows', () => {
   it('step from the last user preset to the first factory preset', async () => {
     await renderSavedPreset();
-    await pressButton('Close');
+    await pressControls('Close');
 
-    await pressButton('Next preset');
+    await pressControls('Next preset');
 
     expectTitle('Woven Hall');
   });
@@ -31,7 +31,7 @@ describe('the arrows', () => {
   it('wrap from the first preset to the last', async () => {
     await renderPlugin();
 
-    await pressButton('Previous preset');
+    await pressControls('Previous preset');
 
     expectTitle('Ember Dust');
   });
@@ -39,7 +39,7 @@ describe('the arrows', () => {
   it('step back from an untitled sound to the last preset', async () => {
     await renderPlugin({ instance: createUntitledInstance() });
 
-    await pressButton('Previous preset');
+    await pressControls('Previous preset');
 
     expectTitle('Ember Dust');
   });
@@ -125,10 +125,9 @@ describe('the loaded preset', () => {
 describe('the visual mode', () => {
   it("stays at the user's setting when an Expressive preset loads", async () => {
     await renderPlugin();
-    await pressButton('Visuals: Expressive');
-    await pressButton('Visuals: Calm');
+    await pressControls('Visuals: Expressive', 'Visuals: Calm');
 
-    await pressButton('Next preset');
+    await pressControls('Next preset');
 
     expect(screen.getByLabelText('Visuals: Still')).toBeOnTheScreen();
   });
@@ -136,7 +135,7 @@ describe('the visual mode', () => {
   it('is set in the instance, which the host and presets save', async () => {
     const { instance } = await renderPlugin();
 
-    await pressButton('Visuals: Expressive');
+    await pressControls('Visuals: Expressive');
 
     expect(instance.getSnapshot()?.visualModeIndex).toBe(1);
   });

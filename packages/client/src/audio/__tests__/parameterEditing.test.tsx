@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   advanceFrames,
@@ -7,12 +7,12 @@ import {
   setFrameDuration
 } from '../../../test/frames';
 import { performDrag, performTap, startDrag } from '../../../test/gestures';
+import { adjustControl, pressControls } from '../../../test/interactions';
 import {
   automateParameter,
   createUntitledInstance,
   getParameter,
   getReadout,
-  pressButton,
   renderPlugin
 } from '../../../test/renderPlugin';
 import { AudioUnitStore } from '../AudioUnitStore';
@@ -32,13 +32,6 @@ async function startMixDragTo55Percent() {
   const drag = await startDrag('knob-mix');
   await drag.moveFinger(QUARTER_TURN);
   return drag;
-}
-
-async function adjustControl(label: string, actionName: string) {
-  fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
-    nativeEvent: { actionName }
-  });
-  await advanceFrames();
 }
 
 describe('a drag', () => {
@@ -132,7 +125,7 @@ describe('polling', () => {
 describe('VoiceOver', () => {
   it('steps a discrete parameter by one, and speaks semitones in words', async () => {
     await renderDefaults();
-    await pressButton('More knobs');
+    await pressControls('More knobs');
 
     await adjustControl('Ghost interval', 'decrement');
 
@@ -160,7 +153,7 @@ describe('undo', () => {
     await moveFinger({ translationY: -80 });
     await endDrag();
 
-    await pressButton('Undo');
+    await pressControls('Undo');
 
     expect(getParameter(instance, 'mix')).toBeCloseTo(0.3);
   });
@@ -168,9 +161,9 @@ describe('undo', () => {
   it('is reverted by redo', async () => {
     const { instance } = await renderDefaults();
     await performDrag('knob-mix', QUARTER_TURN);
-    await pressButton('Undo');
+    await pressControls('Undo');
 
-    await pressButton('Redo');
+    await pressControls('Redo');
 
     expect(getParameter(instance, 'mix')).toBeCloseTo(0.55);
   });

@@ -2,14 +2,14 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { FlatList, ScrollView } from 'react-native';
 
 import { createFakeServices } from '../../../../test/fakeServices';
+import { fireLayout, pressControls } from '../../../../test/interactions';
 import {
   createServicesWithPresets,
   createUserPreset,
   getListedNames,
   renderPresetList,
   storePreset
-} from '../../../../test/presetScreen';
-import { pressControls } from '../../../../test/renderContainer';
+} from '../../../../test/presetList';
 import { writeSettings } from '../../../data/settingsStorage';
 import { publishStoreChange } from '../../../data/storeChanges';
 
@@ -25,21 +25,14 @@ function typeQuery(query: string) {
   fireEvent.changeText(screen.getByLabelText('Search'), query);
 }
 
-function reportLayout(viewportHeight: number) {
-  const createEvent = (height: number) => ({
-    nativeEvent: { layout: { x: 0, y: 0, width: 390, height } }
+function layOutList(viewportHeight: number) {
+  const viewportSize = { width: 390, height: viewportHeight };
+  fireLayout(screen.UNSAFE_getByType(ScrollView), viewportSize);
+  fireLayout(screen.getByTestId('preset-list-header'), {
+    width: 390,
+    height: 0
   });
-  fireEvent(
-    screen.UNSAFE_getByType(ScrollView),
-    'layout',
-    createEvent(viewportHeight)
-  );
-  fireEvent(screen.getByTestId('preset-list-header'), 'layout', createEvent(0));
-  fireEvent(
-    screen.getByTestId('preset-list-viewport'),
-    'layout',
-    createEvent(viewportHeight)
-  );
+  fireLayout(screen.getByTestId('preset-list-viewport'), viewportSize);
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -96,7 +89,7 @@ describe('rows', () => {
       loadedPresetId: presets[80]!.id
     });
 
-    reportLayout(456);
+    layOutList(456);
 
     // A 48 pt group header and 80 rows of 56 pt, less the 200 pt above a centered row.
     expect(scrollTo).toHaveBeenLastCalledWith({ y: 4328, animated: false });
@@ -107,7 +100,7 @@ describe('rows', () => {
     const savedPreset = createUserPreset('Pad 81');
     const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
     await renderPresetList(services, { loadedPresetId: savedPreset.id });
-    reportLayout(456);
+    layOutList(456);
 
     storePreset(services, savedPreset);
     await act(async () => publishStoreChange('presets'));
@@ -119,7 +112,7 @@ describe('rows', () => {
     const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
     await renderPresetList(createFakeServices());
 
-    reportLayout(116);
+    layOutList(116);
 
     expect(scrollTo).toHaveBeenLastCalledWith({ y: 50, animated: false });
   });
@@ -175,7 +168,7 @@ describe('search', () => {
   it('scrolls with the rows in a short viewport', async () => {
     await renderPresetList(createFakeServices());
 
-    reportLayout(120);
+    layOutList(120);
 
     expect(
       within(screen.UNSAFE_getByType(FlatList)).getByLabelText('Search')

@@ -1,14 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { pressControls } from '../../../../test/interactions';
 import {
   createServicesWithPresets,
   createUserPreset,
   getListedNames,
   readUserPresets,
   renderPresetList
-} from '../../../../test/presetScreen';
-import { flushPromises, pressControls } from '../../../../test/renderContainer';
+} from '../../../../test/presetList';
+import { flushPromises } from '../../../../test/renderContainer';
 
 const hallDrift = createUserPreset('Hall Drift');
 
@@ -50,6 +51,15 @@ describe('Rename', () => {
     expect(screen.getByLabelText('Preset name')).toHaveDisplayValue(
       'Hall Drift'
     );
+  });
+
+  it('stays open after a tap outside the prompt', async () => {
+    await openMenu();
+    await pressControls('Rename');
+
+    fireEvent.press(screen.getByTestId('dialog-backdrop'));
+
+    expect(screen.getByLabelText('Preset name')).toBeOnTheScreen();
   });
 
   it('lists the preset under its new name', async () => {

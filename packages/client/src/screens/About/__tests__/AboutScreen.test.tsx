@@ -1,10 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../test/fakeServices';
-import {
-  pressControls,
-  renderContainer
-} from '../../../../test/renderContainer';
+import { pressControls } from '../../../../test/interactions';
+import { renderContainer } from '../../../../test/renderContainer';
 import { readSettings } from '../../../data/settingsStorage';
 
 async function openAboutTab() {

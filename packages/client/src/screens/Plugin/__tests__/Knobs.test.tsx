@@ -1,14 +1,14 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
-import { advanceFrames, installFakeFrames } from '../../../../test/frames';
+import { installFakeFrames } from '../../../../test/frames';
 import { performDrag, performTap, startDrag } from '../../../../test/gestures';
+import { adjustControl, pressControls } from '../../../../test/interactions';
 import {
   automateParameter,
   getParameter,
   getReadout,
   layOutPlugin,
   PHONE_SIZE,
-  pressButton,
   renderPlugin,
   SMALLEST_SIZE
 } from '../../../../test/renderPlugin';
@@ -93,7 +93,7 @@ describe('a drag on Mix at 30 %', () => {
 
 it('accumulates movements smaller than one semitone', async () => {
   const { instance } = await renderKnobs();
-  await pressButton('More knobs');
+  await pressControls('More knobs');
   const { moveFinger } = await startDrag('knob-ghostSemitones');
 
   for (const translationY of [3, 6, 9]) {
@@ -121,14 +121,12 @@ it('follows host automation', async () => {
 
 it('lets VoiceOver adjust a knob', async () => {
   await renderKnobs();
-  const knob = screen.getByRole('adjustable', { name: 'Size' });
 
-  fireEvent(knob, 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' }
+  await adjustControl('Size', 'increment');
+
+  expect(screen.getByLabelText('Size')).toHaveAccessibilityValue({
+    text: '65 %'
   });
-  await advanceFrames();
-
-  expect(knob).toHaveAccessibilityValue({ text: '65 %' });
 });
 
 it('shows a padlock on a locked Mix', async () => {
@@ -161,7 +159,7 @@ describe('in the smallest view', () => {
   it('shows the other four knobs on a second page', async () => {
     await renderPlugin();
 
-    await pressButton('More knobs');
+    await pressControls('More knobs');
 
     expect(
       screen.getAllByText(/^(Pre-delay|Grain|Ghost|Interval)$/)

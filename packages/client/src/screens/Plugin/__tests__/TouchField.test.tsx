@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { installFakeFrames } from '../../../../test/frames';
 import { performDrag, performTap, startDrag } from '../../../../test/gestures';
+import { pressControls } from '../../../../test/interactions';
 import {
   automateParameter,
   getAnimatedText,
   getParameter,
   layOutPlugin,
-  pressButton,
   renderPlugin
 } from '../../../../test/renderPlugin';
 import type { PluginInstance } from '../../../../../../dev/addon/PluginInstance';
@@ -79,7 +79,7 @@ it('undoes both axes of a drag in one step', async () => {
   const initialValues = getTouchValues(instance);
   await performDrag('touch-field', BEYOND_BOTTOM_RIGHT);
 
-  await pressButton('Undo');
+  await pressControls('Undo');
 
   expect(getTouchValues(instance)).toEqual(initialValues);
 });

@@ -3,12 +3,12 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../test/fakeServices';
 import { advanceFrames, installFakeFrames } from '../../../../test/frames';
 import { startDrag } from '../../../../test/gestures';
+import { pressControls } from '../../../../test/interactions';
 import { expectTitle } from '../../../../test/presetsSheet';
 import {
   getReadout,
   layOutPlugin,
   openSheet,
-  pressButton,
   renderPlugin
 } from '../../../../test/renderPlugin';
 import { PluginRoot } from '../../../app/PluginRoot';
@@ -40,7 +40,7 @@ describe('with storage that refuses writes', () => {
   it('still loads a preset', async () => {
     await renderReadOnly();
 
-    await pressButton('Next preset');
+    await pressControls('Next preset');
 
     expectTitle('Close Room');
   });
@@ -48,7 +48,7 @@ describe('with storage that refuses writes', () => {
   it('still changes the visual mode', async () => {
     await renderReadOnly();
 
-    await pressButton('Visuals: Expressive');
+    await pressControls('Visuals: Expressive');
 
     expect(screen.getByLabelText('Visuals: Calm')).toBeOnTheScreen();
   });
@@ -70,7 +70,7 @@ describe('with truncated stored text', () => {
   it('learns a mapping', async () => {
     const { instance } = await renderWithTruncatedValue('midiMappings');
     await openSheet('MIDI');
-    await pressButton('Learn Size');
+    await pressControls('Learn Size');
 
     instance.receiveMidiBytes([0xb0, 21, 64]);
     await advanceFrames();
@@ -136,7 +136,7 @@ describe('after a render error', () => {
   it("reloads the view with the instance's values", async () => {
     await renderFailingView();
 
-    await pressButton('Reload view');
+    await pressControls('Reload view');
     await layOutPlugin();
 
     expect(getReadout('decaySec')).toBe('12 s');

@@ -45,7 +45,10 @@ function getElement(viewIndex: number, label: string | RegExp) {
   return within(screen.getByTestId(`view-${viewIndex}`)).getByLabelText(label);
 }
 
-async function pressButtons(viewIndex: number, ...labels: (string | RegExp)[]) {
+async function pressViewControls(
+  viewIndex: number,
+  ...labels: (string | RegExp)[]
+) {
   for (const label of labels) {
     fireEvent.press(getElement(viewIndex, label));
     await advanceFrames();
@@ -77,36 +80,42 @@ describe('two open views', () => {
   it("share the user's visual mode", async () => {
     await renderTwoViews();
 
-    await pressButtons(0, 'Visuals: Expressive');
+    await pressViewControls(0, 'Visuals: Expressive');
 
     expect(getElement(1, 'Visuals: Calm')).toBeOnTheScreen();
   });
 
   it('step to a preset that the other has just saved', async () => {
     await renderTwoViews();
-    await pressButtons(0, /^Preset:/, 'Save as', 'Save');
+    await pressViewControls(0, /^Preset:/, 'Save as', 'Save');
 
-    await pressButtons(1, 'Next preset');
+    await pressViewControls(1, 'Next preset');
 
     expect(getElement(1, 'Preset: New sound')).toBeOnTheScreen();
   });
 
   it('show "Untitled" when the other deletes the loaded preset', async () => {
     await renderTwoViews();
-    await pressButtons(0, /^Preset:/, 'Save as', 'Save', 'Close');
+    await pressViewControls(0, /^Preset:/, 'Save as', 'Save', 'Close');
 
-    await pressButtons(1, /^Preset:/, 'More for New sound', 'Delete', 'Delete');
+    await pressViewControls(
+      1,
+      /^Preset:/,
+      'More for New sound',
+      'Delete',
+      'Delete'
+    );
 
     expect(getElement(0, 'Preset: Untitled')).toBeOnTheScreen();
   });
 
   it('keep both sounds when they save under one name at once', async () => {
     const { store } = await renderTwoViews();
-    await pressButtons(0, /^Preset:/, 'Save as');
-    await pressButtons(1, /^Preset:/, 'Save as');
+    await pressViewControls(0, /^Preset:/, 'Save as');
+    await pressViewControls(1, /^Preset:/, 'Save as');
 
     fireEvent.press(getElement(0, 'Save'));
-    await pressButtons(1, 'Save');
+    await pressViewControls(1, 'Save');
 
     expect((await store.list()).userPresets).toMatchObject([
       { name: 'New sound' },
@@ -116,8 +125,8 @@ describe('two open views', () => {
 
   it('list a mapping that the other has just learned', async () => {
     const { instances } = await renderTwoViews();
-    await pressButtons(1, 'MIDI');
-    await pressButtons(0, 'MIDI', 'Learn Size');
+    await pressViewControls(1, 'MIDI');
+    await pressViewControls(0, 'MIDI', 'Learn Size');
 
     instances[0].receiveMidiBytes([0xb0, 21, 64]);
     await advanceFrames();

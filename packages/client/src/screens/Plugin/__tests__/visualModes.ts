@@ -1,4 +1,5 @@
-import { pressButton, renderPlugin } from '../../../../test/renderPlugin';
+import { pressControls } from '../../../../test/interactions';
+import { renderPlugin } from '../../../../test/renderPlugin';
 import type { ParameterValues } from '../../../audio/SoundEditor';
 import { createPlayingInstance } from './hostPlayback';
 
@@ -20,7 +21,7 @@ export async function renderInMode(
     0,
     VISUAL_MODE_LABELS.indexOf(modeLabel)
   )) {
-    await pressButton(`Visuals: ${label}`);
+    await pressControls(`Visuals: ${label}`);
   }
   return view;
 }

@@ -4,10 +4,10 @@ import { AccessibilityInfo } from 'react-native';
 import { advanceFrames, installFakeFrames } from '../../../../test/frames';
 import { createFakeServices } from '../../../../test/fakeServices';
 import { performDrag } from '../../../../test/gestures';
+import { pressControls } from '../../../../test/interactions';
 import {
   automateParameter,
   getParameter,
-  pressButton,
   renderPlugin
 } from '../../../../test/renderPlugin';
 import type { PluginInstance } from '../../../../../../dev/addon/PluginInstance';
@@ -51,7 +51,7 @@ describe('the braid', () => {
     await renderInMode('Expressive');
     const expressiveAdvance = await measurePhaseAdvance();
 
-    await pressButton('Visuals: Expressive');
+    await pressControls('Visuals: Expressive');
 
     expect((await measurePhaseAdvance()) / expressiveAdvance).toBeCloseTo(
       0.3,
@@ -87,7 +87,7 @@ describe('Still', () => {
   it('is followed by Expressive', async () => {
     await renderInMode('Still');
 
-    await pressButton('Visuals: Still');
+    await pressControls('Visuals: Still');
 
     expect(screen.getByText('Expressive')).toBeOnTheScreen();
   });

@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
+import { pressControls } from '../../../../test/interactions';
 import {
   createUserPreset,
   getListedNames,
   openPresetsTab,
   readUserPresets,
   storePreset
-} from '../../../../test/presetScreen';
-import { pressControls } from '../../../../test/renderContainer';
+} from '../../../../test/presetList';
 
 const hallDrift = createUserPreset('Hall Drift');
 

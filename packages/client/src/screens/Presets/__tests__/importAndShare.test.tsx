@@ -4,16 +4,14 @@ import {
   createFakeServices,
   type FakeServices
 } from '../../../../test/fakeServices';
+import { pressControls } from '../../../../test/interactions';
 import {
   createUserPreset,
   getListedNames,
   openPresetsTab,
   readUserPresets
-} from '../../../../test/presetScreen';
-import {
-  pressControls,
-  renderContainer
-} from '../../../../test/renderContainer';
+} from '../../../../test/presetList';
+import { renderContainer } from '../../../../test/renderContainer';
 
 const hallDrift = createUserPreset('Hall Drift');
 const vocalAir = createUserPreset('Vocal Air');

@@ -4,6 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../../test/fakeServices';
 import { advanceTime, installFakeFrames } from '../../../../../test/frames';
 import { dragSlider } from '../../../../../test/gestures';
+import { pressControls } from '../../../../../test/interactions';
 import {
   DAMPING_MAPPING,
   MIX_MAPPING,
@@ -14,7 +15,6 @@ import {
   getAnimatedText,
   getParameter,
   openSheet,
-  pressButton,
   renderPlugin,
   SHEET_SLIDE_MS
 } from '../../../../../test/renderPlugin';
@@ -55,7 +55,7 @@ describe('the MIDI sheet', () => {
 describe('a mapping', () => {
   async function renderMixDetails() {
     const view = await renderMidiSheet([MIX_MAPPING, DAMPING_MAPPING]);
-    await pressButton('Mix, CC 21');
+    await pressControls('Mix, CC 21');
     return view;
   }
 
@@ -76,7 +76,7 @@ describe('a mapping', () => {
     storage.isReadOnly = true;
 
     await dragSlider('slider-min', 25);
-    await pressButton('OK');
+    await pressControls('OK');
 
     const readouts = getSheet().getAllByTestId('readout-mix', {
       includeHiddenElements: true
@@ -86,9 +86,9 @@ describe('a mapping', () => {
 
   it('responds on the chosen channel', async () => {
     const { instance, sendControlChange } = await renderMixDetails();
-    await pressButton('Channel, 1');
+    await pressControls('Channel, 1');
 
-    await pressButton('16');
+    await pressControls('16');
     await sendControlChange(21, 127, 16);
 
     expect(getParameter(instance, 'mix')).toBe(1);
@@ -96,9 +96,9 @@ describe('a mapping', () => {
 
   it('asks before Omni takes the control from another channel', async () => {
     await renderMixDetails();
-    await pressButton('Channel, 1');
+    await pressControls('Channel, 1');
 
-    await pressButton('Omni');
+    await pressControls('Omni');
 
     expect(
       screen.getByText('It will control Mix instead of Damping.')
@@ -108,7 +108,7 @@ describe('a mapping', () => {
   it('waits for the control in Pickup mode', async () => {
     const { instance, sendControlChange } = await renderMixDetails();
 
-    await pressButton('Pickup');
+    await pressControls('Pickup');
     await sendControlChange(21, 127);
 
     expect(getParameter(instance, 'mix')).toBeCloseTo(0.3);
@@ -117,7 +117,7 @@ describe('a mapping', () => {
   it('moves nothing once it is cleared', async () => {
     const { instance, sendControlChange } = await renderMixDetails();
 
-    await pressButton('Clear Mix mapping');
+    await pressControls('Clear Mix mapping');
     await sendControlChange(21, 127);
 
     expect(getParameter(instance, 'mix')).toBeCloseTo(0.3);
@@ -132,7 +132,7 @@ describe('the stored mappings', () => {
       serializeMidiMappings([MIX_MAPPING, DAMPING_MAPPING])
     );
 
-    await pressButton('Clear Mix mapping');
+    await pressControls('Clear Mix mapping');
 
     expect(readMidiMappings(storage)).toEqual([DAMPING_MAPPING]);
   });
@@ -167,7 +167,7 @@ describe('the stored mappings', () => {
   it('report a failed save', async () => {
     const { storage, sendControlChange } = await renderMidiSheet();
     storage.isReadOnly = true;
-    await pressButton('Learn Size');
+    await pressControls('Learn Size');
 
     await sendControlChange(21, 64);
 

@@ -1,12 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime, installFakeFrames } from '../../../../../test/frames';
+import { pressControls } from '../../../../../test/interactions';
 import { MIX_MAPPING, renderMidiSheet } from '../../../../../test/midiSheet';
-import {
-  closeSheet,
-  getParameter,
-  pressButton
-} from '../../../../../test/renderPlugin';
+import { closeSheet, getParameter } from '../../../../../test/renderPlugin';
 import { readMidiMappings } from '../../../../data/midiMappingStorage';
 
 installFakeFrames();
@@ -14,7 +11,7 @@ installFakeFrames();
 describe('Learn', () => {
   it('acceptance check 8: shows CC 21 as the mapping of Size', async () => {
     const { sendControlChange } = await renderMidiSheet();
-    await pressButton('Learn Size');
+    await pressControls('Learn Size');
 
     await sendControlChange(21, 64);
 
@@ -23,7 +20,7 @@ describe('Learn', () => {
 
   it('acceptance check 8: lets CC 21 sweep Size across its range', async () => {
     const { instance, sendControlChange } = await renderMidiSheet();
-    await pressButton('Learn Size');
+    await pressControls('Learn Size');
     await sendControlChange(21, 64);
 
     const sizes = [];
@@ -37,7 +34,7 @@ describe('Learn', () => {
 
   it('binds a pad that toggles Freeze', async () => {
     const { instance, tapPad } = await renderMidiSheet();
-    await pressButton('Learn Freeze');
+    await pressControls('Learn Freeze');
     await tapPad(36);
 
     await tapPad(36);
@@ -47,8 +44,7 @@ describe('Learn', () => {
 
   it('binds the parameter that was armed last', async () => {
     const { storage, sendControlChange } = await renderMidiSheet();
-    await pressButton('Learn Size');
-    await pressButton('Learn Decay');
+    await pressControls('Learn Size', 'Learn Decay');
 
     await sendControlChange(21, 64);
 
@@ -57,19 +53,19 @@ describe('Learn', () => {
 
   it('ignores a snapshot that still holds the control of the previous Learn', async () => {
     const { instance, storage } = await renderMidiSheet();
-    await pressButton('Learn Size');
+    await pressControls('Learn Size');
     instance.receiveMidiBytes([0xb0, 21, 64]);
     const oldSnapshot = instance.getSnapshot();
     jest.spyOn(instance, 'getSnapshot').mockReturnValue(oldSnapshot);
 
-    await pressButton('Learn Decay');
+    await pressControls('Learn Decay');
 
     expect(readMidiMappings(storage)).toEqual([]);
   });
 
   it('counts down to its last second', async () => {
     await renderMidiSheet();
-    await pressButton('Learn Size');
+    await pressControls('Learn Size');
 
     await advanceTime(9800);
 
@@ -78,7 +74,7 @@ describe('Learn', () => {
 
   it('times out after 10 s', async () => {
     await renderMidiSheet();
-    await pressButton('Learn Size');
+    await pressControls('Learn Size');
 
     await advanceTime(10_000);
 
@@ -86,13 +82,13 @@ describe('Learn', () => {
   });
 
   it.each([
-    ['Cancel is pressed', () => pressButton('Cancel learning Size')],
+    ['Cancel is pressed', () => pressControls('Cancel learning Size')],
     ['the sheet closes', closeSheet]
   ])('resumes the mappings when %s', async (_, stopLearning) => {
     const { instance, sendControlChange } = await renderMidiSheet([
       MIX_MAPPING
     ]);
-    await pressButton('Learn Size');
+    await pressControls('Learn Size');
 
     await stopLearning();
     await sendControlChange(21, 127);
@@ -102,7 +98,7 @@ describe('Learn', () => {
 
   it('resumes the mappings when the view hides', async () => {
     const view = await renderMidiSheet([MIX_MAPPING]);
-    await pressButton('Learn Size');
+    await pressControls('Learn Size');
 
     await view.setVisibility(false);
     await view.sendControlChange(21, 127);
@@ -114,7 +110,7 @@ describe('Learn', () => {
 describe('learning a control that is already mapped', () => {
   async function renderReassignment() {
     const view = await renderMidiSheet([MIX_MAPPING]);
-    await pressButton('Learn Size');
+    await pressControls('Learn Size');
     await view.sendControlChange(21, 64);
     return view;
   }
@@ -122,7 +118,7 @@ describe('learning a control that is already mapped', () => {
   it('reassigns it after a confirmation', async () => {
     const { storage } = await renderReassignment();
 
-    await pressButton('Reassign');
+    await pressControls('Reassign');
 
     expect(readMidiMappings(storage)).toMatchObject([
       { paramKey: 'size', cc: 21 }
@@ -132,7 +128,7 @@ describe('learning a control that is already mapped', () => {
   it('changes nothing if the user declines', async () => {
     const { storage } = await renderReassignment();
 
-    await pressButton('Cancel');
+    await pressControls('Cancel');
 
     expect(readMidiMappings(storage)).toEqual([MIX_MAPPING]);
   });

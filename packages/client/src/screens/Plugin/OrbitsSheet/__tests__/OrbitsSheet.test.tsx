@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceFrames, installFakeFrames } from '../../../../../test/frames';
 import { dragSlider, startDrag } from '../../../../../test/gestures';
+import { pressControls } from '../../../../../test/interactions';
 import {
   automateParameter,
   createUntitledInstance,
   getParameter,
   getReadout,
   openSheet,
-  pressButton,
   renderPlugin
 } from '../../../../../test/renderPlugin';
 
@@ -23,9 +23,9 @@ async function renderOrbitsSheet() {
 describe('the Orbits sheet', () => {
   it('turns on only the selected Orbit', async () => {
     const { instance } = await renderOrbitsSheet();
-    await pressButton('Orbit 2');
+    await pressControls('Orbit 2');
 
-    await pressButton('On');
+    await pressControls('On');
 
     expect([
       getParameter(instance, 'orbit1Enabled'),
@@ -51,7 +51,7 @@ describe('the Orbits sheet', () => {
 
   it('sets the rate as a note division in Sync mode', async () => {
     await renderOrbitsSheet();
-    await pressButton('Sync');
+    await pressControls('Sync');
 
     await dragSlider('slider-orbit1SyncDivision', -30);
 
@@ -68,9 +68,9 @@ describe('the Orbits sheet', () => {
 
   it('sets the target from a menu', async () => {
     await renderOrbitsSheet();
-    await pressButton('Target, Fragment size');
+    await pressControls('Target, Fragment size');
 
-    await pressButton('Decay');
+    await pressControls('Decay');
 
     expect(screen.getByLabelText('Target, Decay')).toBeOnTheScreen();
   });
@@ -95,14 +95,14 @@ describe('the Orbits sheet', () => {
   it('says in Sync mode that the host sends no tempo', async () => {
     await renderOrbitsSheet();
 
-    await pressButton('Sync');
+    await pressControls('Sync');
 
     expect(screen.getByText('No tempo from host.')).toBeOnTheScreen();
   });
 
   it('removes that notice once the host sends a tempo', async () => {
     const { instance } = await renderOrbitsSheet();
-    await pressButton('Sync');
+    await pressControls('Sync');
     const channels = [new Float32Array(64)];
     instance.allocate(48000);
 

@@ -4,6 +4,7 @@ import { createPluginInstance } from '../../../../../../../dev/addon/createPlugi
 import { createFakeServices } from '../../../../../test/fakeServices';
 import { installFakeFrames } from '../../../../../test/frames';
 import { performDrag } from '../../../../../test/gestures';
+import { pressControls } from '../../../../../test/interactions';
 import {
   deletePreset,
   expectTitle,
@@ -20,7 +21,6 @@ import {
   closeSheet,
   layOutPlugin,
   openSheet,
-  pressButton,
   renderPlugin
 } from '../../../../../test/renderPlugin';
 import { PluginRoot } from '../../../../app/PluginRoot';
@@ -149,8 +149,7 @@ describe('saving', () => {
     const { instance, store, presetId } = await renderSavedPreset();
     await automateParameter(instance, 'decaySec', 6);
 
-    await pressButton('Save');
-    await pressButton('Overwrite');
+    await pressControls('Save', 'Overwrite');
 
     expect((await store.load(presetId)).params.decaySec).toBe(6);
   });
@@ -178,9 +177,7 @@ describe('saving', () => {
     await automateParameter(instance, 'decaySec', 6);
     services.fileSystem.isReadOnly = true;
 
-    await pressButton('Save');
-    await pressButton('Overwrite');
-    await pressButton('OK');
+    await pressControls('Save', 'Overwrite', 'OK');
 
     expectTitle('Hall Drift, modified');
   });

@@ -8,13 +8,13 @@ import {
   performTap,
   startDrag
 } from '../../../../../test/gestures';
+import { pressControls } from '../../../../../test/interactions';
 import {
   automateParameter,
   createUntitledInstance,
   getParameter,
   getReadout,
   openSheet,
-  pressButton,
   renderPlugin,
   SHEET_SLIDE_MS
 } from '../../../../../test/renderPlugin';
@@ -58,10 +58,9 @@ describe('the Tone sheet', () => {
   it('keeps a locked Mix through a preset load', async () => {
     const { instance } = await renderToneSheet();
     await automateParameter(instance, 'mix', 0.875);
-    await pressButton('Mix lock');
-    await pressButton('Close');
+    await pressControls('Mix lock', 'Close');
 
-    await pressButton('Next preset');
+    await pressControls('Next preset');
 
     expect(getParameter(instance, 'mix')).toBe(0.875);
   });
@@ -73,7 +72,7 @@ describe('the Tone sheet', () => {
     instance.allocate(48000);
     instance.render([impulse], [impulse]);
 
-    await pressButton('Clear tail');
+    await pressControls('Clear tail');
     instance.render([tail], [tail]);
 
     expect(Math.max(...tail.slice(-480).map(Math.abs))).toBe(0);
@@ -83,16 +82,16 @@ describe('the Tone sheet', () => {
 describe('a closing sheet', () => {
   it('takes no more touches', async () => {
     const { instance } = await renderToneSheet();
-    await pressButton('Close');
+    await pressControls('Close');
 
-    await pressButton('Mix lock');
+    await pressControls('Mix lock');
 
     expect(getParameter(instance, 'mixLockEnabled')).toBe(0);
   });
 
   it('opens again from the toolbar', async () => {
     await renderToneSheet();
-    await pressButton('Close');
+    await pressControls('Close');
 
     fireEvent.press(screen.getByRole('button', { name: 'Tone' }));
     await advanceTime(SHEET_SLIDE_MS);
