@@ -1,10 +1,11 @@
-import { convertValuesToPresetContent } from '@braidlight/logic';
-
 import { createMemoryPresetStore } from '../../../test/fakeServices';
 import { FACTORY_PRESETS } from '../factoryPresets';
-import { defaultContent, createStoreWithPreset } from './storeWithPreset';
+import {
+  createStoreWithPreset,
+  defaultContent,
+  otherContent
+} from './storeWithPreset';
 
-const otherContent = convertValuesToPresetContent([1], 'still');
 const factoryPreset = FACTORY_PRESETS[0]!;
 
 describe('save', () => {

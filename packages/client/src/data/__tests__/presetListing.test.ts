@@ -1,5 +1,5 @@
 import { createMemoryPresetStore } from '../../../test/fakeServices';
-import { defaultContent, createStoreWithPreset } from './storeWithPreset';
+import { createStoreWithPreset, defaultContent } from './storeWithPreset';
 
 describe('list', () => {
   it('shows what another store saved in the same directory', async () => {

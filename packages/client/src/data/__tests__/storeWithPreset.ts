@@ -4,6 +4,7 @@ import { createMemoryPresetStore } from '../../../test/fakeServices';
 import { MemoryFileSystem } from '../../../test/MemoryFileSystem';
 
 export const defaultContent = convertValuesToPresetContent([], 'calm');
+export const otherContent = convertValuesToPresetContent([1], 'still');
 
 export async function createStoreWithPreset() {
   const fileSystem = new MemoryFileSystem();
