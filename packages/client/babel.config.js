@@ -1,9 +1,4 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: [
-    // zod uses `export * as`, which the preset does not transform.
-    '@babel/plugin-transform-export-namespace-from',
-    // The worklets plugin must be last.
-    'react-native-worklets/plugin'
-  ]
+  plugins: ['react-native-worklets/plugin']
 };
