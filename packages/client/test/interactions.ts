@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { ReactTestInstance } from 'react-test-renderer';
 
 import { advanceFrames } from './frames';
 
@@ -25,7 +24,7 @@ export async function adjustControl(
 }
 
 export function fireLayout(
-  element: ReactTestInstance,
+  element: ReturnType<typeof screen.getByTestId>,
   size: { width: number; height: number }
 ) {
   fireEvent(element, 'layout', {
