@@ -11,7 +11,30 @@ function createEditor() {
   return { instance, editor: new SoundEditor(store) };
 }
 
+it('reports one gesture to the host when an edit arrives during a drag', () => {
+  const { instance, editor } = createEditor();
+  editor.beginGesture('mix');
+
+  editor.editParameters({ mix: 0.75 });
+  editor.endGesture('mix');
+
+  expect(instance.drainParameterEvents().map(({ type }) => type)).toEqual([
+    'gestureBegin',
+    'value',
+    'gestureEnd'
+  ]);
+});
+
 describe('undo', () => {
+  it('restores the visual mode that a preset load replaced', () => {
+    const { instance, editor } = createEditor();
+    editor.loadPreset({ ...FACTORY_PRESETS[1]!, visualMode: 'still' });
+
+    editor.undo();
+
+    expect(instance.getState()).toMatchObject({ visualMode: 0 });
+  });
+
   it('keeps a knob gesture separate from a simultaneous field gesture', () => {
     const { instance, editor } = createEditor();
     editor.beginGesture('touchX');

@@ -45,9 +45,16 @@ export function watchRedraws(testId: CanvasTestId) {
     readInputs().some((input, index) => input !== initialInputs[index]);
 }
 
+function findFieldDrawing(drawingType: string) {
+  return readDrawings('field-canvas').find(({ type }) => type === drawingType);
+}
+
 export function getBraidUniforms() {
-  return readDrawings('field-canvas').find(({ type }) => type === 'skShader')!
-    .uniforms as BraidUniforms;
+  return findFieldDrawing('skShader')!.uniforms as BraidUniforms;
+}
+
+export function getBraidOpacity() {
+  return findFieldDrawing('skFill')!.opacity;
 }
 
 /** Returns the center of the dot that has `color`, if there is one. */
@@ -60,8 +67,5 @@ export function findDot(testId: CanvasTestId, color: string) {
 
 /** Trails are the field's only paths. */
 export function findTrail() {
-  const trail = readDrawings('field-canvas').find(
-    ({ type }) => type === 'skPath'
-  );
-  return trail?.path as SkPath | undefined;
+  return findFieldDrawing('skPath')?.path as SkPath | undefined;
 }

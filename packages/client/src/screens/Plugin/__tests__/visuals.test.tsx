@@ -12,7 +12,11 @@ import {
 } from '../../../../test/renderPlugin';
 import type { PluginInstance } from '../../../../../../dev/addon/PluginInstance';
 import { writeSettings } from '../../../data/settingsStorage';
-import { getBraidUniforms, watchRedraws } from './canvasQueries';
+import {
+  getBraidOpacity,
+  getBraidUniforms,
+  watchRedraws
+} from './canvasQueries';
 import { createPlayingInstance, playFrames } from './hostPlayback';
 import { ORBIT_ON_SIZE, renderInMode } from './visualModes';
 
@@ -36,6 +40,23 @@ describe('the braid', () => {
     const { instance } = await renderInMode('Expressive');
 
     expect(await isFieldRedrawnDuringPlayback(instance)).toBe(true);
+  });
+
+  it('bends toward a touch in the top right corner', async () => {
+    await renderInMode('Expressive');
+
+    await performDrag('touch-field', { x: 1000, y: 0 });
+
+    expect(getBraidUniforms().focus).toEqual([1, expect.closeTo(0.1)]);
+  });
+
+  it.each([
+    [0, 0.35],
+    [0.01, 1]
+  ])('at Grain %d has opacity %d', async (grainAmount, expectedOpacity) => {
+    await renderInMode('Expressive', { grainAmount });
+
+    expect(getBraidOpacity()).toBe(expectedOpacity);
   });
 
   it('swells with the wet level', async () => {

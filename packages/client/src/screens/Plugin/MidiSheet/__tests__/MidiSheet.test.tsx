@@ -114,6 +114,23 @@ describe('a mapping', () => {
     expect(getParameter(instance, 'mix')).toBeCloseTo(0.3);
   });
 
+  it('offers no Pickup mode for a note', async () => {
+    await renderMidiSheet([
+      {
+        ...MIX_MAPPING,
+        paramKey: 'freezeEnabled',
+        cc: undefined,
+        noteNumber: 36
+      }
+    ]);
+
+    await pressControls('Freeze, Note 36');
+
+    expect(screen.getByLabelText(/^(Toggle|Pickup)$/)).toHaveAccessibleName(
+      'Toggle'
+    );
+  });
+
   it('moves nothing once it is cleared', async () => {
     const { instance, sendControlChange } = await renderMixDetails();
 

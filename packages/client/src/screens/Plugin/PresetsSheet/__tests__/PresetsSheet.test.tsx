@@ -103,6 +103,12 @@ describe('the list', () => {
     });
   });
 
+  it('marks the row of the loaded preset', async () => {
+    await renderPresetsSheet();
+
+    expect(getSheet().getByLabelText('Woven Hall')).toBeSelected();
+  });
+
   it('says where to import presets', async () => {
     await renderPresetsSheet();
 
@@ -145,11 +151,23 @@ describe('saving', () => {
     expect(userPresets[0]?.params.touchX).toBe(0.25);
   });
 
-  it('overwrites a modified user preset with Save', async () => {
+  it("stores the instance's visual mode", async () => {
+    const { instance, store } = await renderPresetsSheet();
+    instance.setVisualMode(1);
+
+    await saveAs('Hall Drift');
+
+    expect((await store.list()).userPresets[0]?.visualMode).toBe('calm');
+  });
+
+  it.each([
+    ['Save', ['Save']],
+    ['its menu', ['More for Hall Drift', 'Overwrite']]
+  ])('overwrites a modified user preset with %s', async (_control, labels) => {
     const { instance, store, presetId } = await renderSavedPreset();
     await automateParameter(instance, 'decaySec', 6);
 
-    await pressControls('Save', 'Overwrite');
+    await pressControls(...labels, 'Overwrite');
 
     expect((await store.load(presetId)).params.decaySec).toBe(6);
   });
