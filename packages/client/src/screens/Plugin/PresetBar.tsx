@@ -1,6 +1,7 @@
+import { clamp } from '@braidlight/logic';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 
 import { useLoadedPreset } from '../../audio/useLoadedPreset';
 import { AppText } from '../../components/AppText';
@@ -11,7 +12,8 @@ import {
   MIN_TOUCH_TARGET,
   PALETTES,
   RADII,
-  SPACING
+  SPACING,
+  TEXT_STYLES
 } from '../../configs/theme';
 import { PANEL_COLORS } from './panelColors';
 
@@ -20,8 +22,28 @@ const CHEVRON_SIZE = 14;
 /** Everything in the bar but the name. */
 const CONTROLS_WIDTH =
   2 * MIN_TOUCH_TARGET + MODIFIED_DOT_SIZE + CHEVRON_SIZE + 2 * SPACING.xs;
-/** Half an em of the heading font, in points. A name that still does not fit is truncated. */
-const MEAN_CHARACTER_WIDTH = 8;
+/** Of the heading font. */
+const MEAN_CHARACTER_WIDTH_EM = 0.5;
+/** Holds the widest factory name (6.9 em), so all factory names have one font size. */
+const MIN_NAME_WIDTH_EM = 7;
+const MIN_NAME_FONT_SIZE = TEXT_STYLES.label.fontSize;
+const MAX_NAME_FONT_SIZE = TEXT_STYLES.heading.fontSize;
+/** Two lines at the largest font size fit in the bar. */
+const LINE_HEIGHT_EM = 1.35;
+
+/** A name that is still too wide wraps to a second line. */
+function computeNameStyle(name: string, barWidth: number): TextStyle {
+  const nameWidthEm = Math.max(
+    name.length * MEAN_CHARACTER_WIDTH_EM,
+    MIN_NAME_WIDTH_EM
+  );
+  const fontSize = clamp(
+    (barWidth - CONTROLS_WIDTH) / nameWidthEm,
+    MIN_NAME_FONT_SIZE,
+    MAX_NAME_FONT_SIZE
+  );
+  return { fontSize, lineHeight: LINE_HEIGHT_EM * fontSize };
+}
 
 interface PresetBarProps {
   width: number;
@@ -36,8 +58,6 @@ export function PresetBar({
   const { loadedPreset, isModified, loadPreviousPreset, loadNextPreset } =
     useLoadedPreset();
   const name = loadedPreset?.name ?? t('presetBar.untitled');
-  const isLongName =
-    name.length * MEAN_CHARACTER_WIDTH > width - CONTROLS_WIDTH;
 
   return (
     <View style={styles.bar}>
@@ -62,9 +82,9 @@ export function PresetBar({
           {isModified && <View testID='modified-dot' style={styles.dot} />}
         </View>
         <AppText
-          variant={isLongName ? 'label' : 'heading'}
-          numberOfLines={isLongName ? 2 : 1}
-          style={styles.name}>
+          variant='heading'
+          numberOfLines={2}
+          style={[styles.name, computeNameStyle(name, width)]}>
           {name}
         </AppText>
         <Icon name='chevronDown' size={CHEVRON_SIZE} />
