@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import { createFakeServices } from '../../../../test/fakeServices';
 import { installFakeFrames } from '../../../../test/frames';
@@ -28,6 +29,16 @@ describe('the main panel', () => {
     expect(
       screen.getByLabelText('Preset: Woven Hall, modified')
     ).toBeOnTheScreen();
+  });
+
+  it('sizes a factory name so that 6.9 em fit its 89 pt at 667 x 170', async () => {
+    await renderPlugin({ size: { width: 667, height: 170 } });
+
+    const { fontSize } = StyleSheet.flatten(
+      screen.getByText('Woven Hall').props.style as TextStyle
+    );
+
+    expect(6.9 * fontSize!).toBeLessThanOrEqual(89);
   });
 
   it('shows no modified dot after a touch that moves nothing', async () => {
