@@ -12,7 +12,7 @@ interface Block extends FrameRange {
 }
 
 /** Consecutive blocks that share one file read and one file write. */
-export interface Batch extends FrameRange {
+interface Batch extends FrameRange {
   blocks: Block[];
 }
 

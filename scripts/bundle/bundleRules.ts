@@ -1,4 +1,4 @@
-export interface BundleRules {
+interface BundleRules {
   /** The entry file in packages/client, without ".js". */
   bundleName: string;
   /** Matched against module paths relative to the repository root. */

@@ -4,7 +4,7 @@ import path from 'node:path';
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 const COPYRIGHT_LINE_PATTERN = /^ *Copyright +(\(c\)|©|\d).*/gim;
 
-export interface PackageNotice {
+interface PackageNotice {
   name: string;
   /** An SPDX identifier. */
   license: string;

@@ -16,7 +16,7 @@ const GAUSSIAN_OUTLIER_FRACTION = 0.3173;
 const MAX_MIXING_TIME_MS = 400;
 
 /** Drops the frames before the first one within 40 dB of the peak. */
-export function trimToOnset(response: StereoSignal): StereoSignal {
+function trimToOnset(response: StereoSignal): StereoSignal {
   const threshold = measurePeak(response) / 100;
   const onsetIndex = response.left.findIndex(
     (sample, index) =>

@@ -9,7 +9,7 @@ export interface StereoSignal {
   sampleRate: number;
 }
 
-export interface SignalOptions {
+interface SignalOptions {
   /** The peak of a sine or an impulse, and the RMS of noise. */
   amplitude?: number;
   sampleRate?: number;

@@ -6,7 +6,7 @@ import { computeSum } from './statistics';
 
 const { PI, cos } = Math;
 
-export interface PowerSpectrum {
+interface PowerSpectrum {
   /** From 0 Hz to the Nyquist frequency. They sum to the signal's mean square. */
   powers: number[];
   binWidthHz: number;
@@ -56,7 +56,7 @@ export function computeSpectrum(signal: StereoSignal): PowerSpectrum {
   };
 }
 
-export interface BandMeasurement {
+interface BandMeasurement {
   levelDb: number;
   /** The power-weighted mean frequency. */
   centroidHz: number;
