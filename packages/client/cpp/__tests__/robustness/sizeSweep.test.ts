@@ -31,8 +31,8 @@ function createOrbitEvents(orbit1RateHz: number) {
 }
 
 describe.each<[string, Settings, RenderOptions['events']]>([
-  ['by hand from 0 to 1', { size: 0 }, createSweepEvents(0, 1)],
-  ['by hand from 1 to 0', { size: 1 }, createSweepEvents(1, 0)],
+  ['by its control from 0 to 1', { size: 0 }, createSweepEvents(0, 1)],
+  ['by its control from 1 to 0', { size: 1 }, createSweepEvents(1, 0)],
   ['by an Orbit at 0.5 Hz', {}, createOrbitEvents(0.5)],
   ['by an Orbit at 10 Hz', {}, createOrbitEvents(10)]
 ])('Size swept %s while a 20 s tail rings', (_, sizeSettings, events) => {
