@@ -59,7 +59,7 @@ ruleTester.run('worklet-calls', rule, {
   invalid: [
     createCase(
       'a function with the directive calls a plain function',
-      "function run() { 'worklet'; getPlainValue(); }",
+      "function runWorklet() { 'worklet'; getPlainValue(); }",
       'plainCallee'
     ),
     createCase(
